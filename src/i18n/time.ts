@@ -1,0 +1,24 @@
+import type { Locale } from './locale';
+
+/** hh:mm:ss, rounded down. */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.floor(durationMs / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  return [hours, minutes, totalSeconds % 60].map(part => String(part).padStart(2, '0')).join(':');
+}
+
+/** The local date and time. The date reads "Today" on the day of `nowMs`, and omits that year. */
+export function formatDateTime(isoTime: string, nowMs: number, { language, t }: Locale): string {
+  const date = new Date(isoTime);
+  const now = new Date(nowMs);
+  const time = date.toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
+  if (date.toDateString() === now.toDateString()) {
+    return t('time.dateTime', { date: t('time.today'), time });
+  }
+  const options: Intl.DateTimeFormatOptions = { month: 'short', day: 'numeric' };
+  if (date.getFullYear() !== now.getFullYear()) {
+    options.year = 'numeric';
+  }
+  return t('time.dateTime', { date: date.toLocaleDateString(language, options), time });
+}
