@@ -16,7 +16,7 @@ export type SessionTextField = 'label' | 'note';
 export interface SessionStore {
   /**
    * Creates or updates the record and appends `readings` in one transaction, keeping a stored label
-   * and note. Repeating a call, also with later readings appended, stores no sample twice.
+   * and note. Repeating the latest call, also with later readings appended, stores no sample twice.
    */
   saveBatch(record: SessionRecord, readings: readonly Reading[]): Promise<void>;
   /** Marks every running or paused session interrupted, and ends it at its last batch. */
