@@ -7,6 +7,10 @@ import { ScriptedSensorSource } from './ScriptedSensorSource';
 import { DEFAULT_SIMULATION_SETTINGS, type SimulationSettings } from './settings';
 import { SimulatedPermissions } from './SimulatedPermissions';
 
+export function describeDevice({ profile, languageCodes }: SimulationSettings): DeviceInfo {
+  return { ...PROFILES[profile].device, appVersion: packageJson.version, languageCodes };
+}
+
 /** The sensors, permissions and identity of a phone, driven by `clock`. */
 export class SimulatedPhone {
   readonly settings: StoreApi<SimulationSettings>;
@@ -20,8 +24,7 @@ export class SimulatedPhone {
   }
 
   get deviceInfo(): DeviceInfo {
-    const { profile, languageCodes } = this.settings.getState();
-    return { ...PROFILES[profile].device, appVersion: packageJson.version, languageCodes };
+    return describeDevice(this.settings.getState());
   }
 
   get requestedPermissionIds(): readonly PermissionId[] {
