@@ -7,7 +7,8 @@ import {
   computeRelativeAltitudeM,
   computeRollDeg,
 } from './derivedValues';
-import { GravityFilter } from './GravityFilter';
+import type { GravityFilter } from './GravityFilter';
+import { isFiniteVector } from './vectors';
 
 export interface SensorValues {
   sensorId: SensorId;
@@ -16,21 +17,31 @@ export interface SensorValues {
   accuracy?: number | null;
 }
 
-export interface EventConverter {
-  convertEvent<Id extends StreamId>(streamId: Id, event: StreamEvents[Id]): SensorValues[];
-  /** The phone may have turned during a pause. The reference pressure is kept. */
-  resetGravity(): void;
-}
+type StreamConverter<Id extends StreamId> = (
+  event: StreamEvents[Id],
+  gravityFilter: GravityFilter,
+) => SensorValues[];
 
-type StreamConverters = { [Id in StreamId]: (event: StreamEvents[Id]) => SensorValues[] };
+/** `gravityFilter` is that of the event's segment. */
+export type EventConverter = <Id extends StreamId>(
+  streamId: Id,
+  event: StreamEvents[Id],
+  gravityFilter: GravityFilter,
+) => SensorValues[];
 
-/** Converts the stream events of one session, in order, to the values of the 18 sensors. */
+/**
+ * Converts the stream events of one session, in order, to the values of the 18 sensors. A value that
+ * is not finite is absent. It reaches neither the gravity filter nor the reference pressure, where
+ * it would invalidate every later sample.
+ */
 export function createEventConverter(): EventConverter {
-  let gravityFilter = new GravityFilter();
   let referencePressureHpa: number | null = null;
 
-  const converters: StreamConverters = {
-    accelerometer: event => {
+  const converters: { [Id in StreamId]: StreamConverter<Id> } = {
+    accelerometer: (event, gravityFilter) => {
+      if (!isFiniteVector(event)) {
+        return [];
+      }
       const { x, y, z } = event;
       const gravity = gravityFilter.addAcceleration(event);
       return [
@@ -40,11 +51,14 @@ export function createEventConverter(): EventConverter {
         { sensorId: 'pitchRoll', values: [computePitchDeg(gravity), computeRollDeg(gravity)] },
       ];
     },
-    gyroscope: event => {
+    gyroscope: (event, gravityFilter) => {
+      if (!isFiniteVector(event)) {
+        return [];
+      }
       gravityFilter.addRotation(event);
       return [{ sensorId: 'gyro', values: [event.x, event.y, event.z] }];
     },
-    magnetometer: event => {
+    magnetometer: (event, gravityFilter) => {
       const gravity = gravityFilter.getGravity();
       return [
         { sensorId: 'magnetometer', values: [event.x, event.y, event.z] },
@@ -52,6 +66,9 @@ export function createEventConverter(): EventConverter {
       ];
     },
     barometer: ({ pressure }) => {
+      if (!Number.isFinite(pressure)) {
+        return [];
+      }
       referencePressureHpa ??= pressure;
       return [
         { sensorId: 'pressure', values: [pressure] },
@@ -72,16 +89,11 @@ export function createEventConverter(): EventConverter {
     ],
     cellular: ({ dbm }) => [
       { sensorId: 'dbm', values: [dbm] },
-      { sensorId: 'bars', values: [computeBarLevel(dbm)] },
+      { sensorId: 'bars', values: [Number.isFinite(dbm) ? computeBarLevel(dbm) : null] },
     ],
     light: ({ illuminance }) => [{ sensorId: 'light', values: [illuminance] }],
     proximity: ({ isNear }) => [{ sensorId: 'proximity', values: [isNear ? 1 : 0] }],
   };
 
-  return {
-    convertEvent: (streamId, event) => converters[streamId](event),
-    resetGravity: () => {
-      gravityFilter = new GravityFilter();
-    },
-  };
+  return (streamId, event, gravityFilter) => converters[streamId](event, gravityFilter);
 }

@@ -1,5 +1,9 @@
 import type { Vector } from '../types/streams';
 
+export function isFiniteVector({ x, y, z }: Vector): boolean {
+  return Number.isFinite(x) && Number.isFinite(y) && Number.isFinite(z);
+}
+
 export function computeLength({ x, y, z }: Vector): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
