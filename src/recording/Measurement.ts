@@ -19,6 +19,7 @@ export class Measurement {
   private readonly trackers = new Map<SensorId, RequirementTracker>();
   private readonly pipeline: ReadingPipeline;
   private readonly pathBuilder = new PathBuilder();
+  private endDate: Date | null = null;
 
   constructor(private readonly setup: RunSetup) {
     const { clock } = setup.services;
@@ -42,6 +43,11 @@ export class Measurement {
   closeSegment(): void {
     this.timeline.closeSegment();
     this.pipeline.closeSegment(this.timeline.getEndMs());
+  }
+
+  endSession(): void {
+    this.closeSegment();
+    this.endDate = new Date(this.setup.services.clock.getWallTimeMs());
   }
 
   addEvent<Id extends StreamId>(streamId: Id, event: StreamEvents[Id]): void {
@@ -79,8 +85,7 @@ export class Measurement {
       label: '',
       note: '',
       startedAt: this.startDate.toISOString(),
-      endedAt:
-        state === 'completed' ? new Date(services.clock.getWallTimeMs()).toISOString() : null,
+      endedAt: this.endDate?.toISOString() ?? null,
       utcOffsetMinutes: 0 - this.startDate.getTimezoneOffset(),
       activeMs: sumActiveMs(segments),
       pauseCount: segments.length - 1,

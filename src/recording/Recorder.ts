@@ -12,6 +12,7 @@ import {
   INITIAL_RUN_STATE,
   markStreamDelivering,
   markStreamFault,
+  markStreamsWaiting,
   type RunPhase,
 } from './runState';
 import { MAX_ACTIVE_MS } from './SegmentTimeline';
@@ -62,7 +63,7 @@ export class Recorder {
 
   /** Ends the warm-up and opens segment 0. */
   async startMeasuring(): Promise<void> {
-    if (this.isInPhase('warming_up')) {
+    if (this.isInPhase('warming_up') && this.canOpenSegment()) {
       this.measurement = new Measurement(this.setup);
       await this.openSegment(this.measurement);
     }
@@ -77,7 +78,7 @@ export class Recorder {
   }
 
   async resumeRun(): Promise<void> {
-    if (this.measurement && this.isInPhase('paused') && !this.hasReachedCap()) {
+    if (this.measurement && this.isInPhase('paused') && this.canOpenSegment()) {
       await this.openSegment(this.measurement);
     }
   }
@@ -88,7 +89,7 @@ export class Recorder {
       this.releaseResources();
       this.state.setState({ phase: 'cancelled' });
     } else if (this.measurement && this.isInPhase('running', 'paused')) {
-      this.measurement.closeSegment();
+      this.measurement.endSession();
       this.cancelBatchTimer?.();
       this.state.setState({ phase: 'saving' });
       await waitForDelay(this.setup.services.clock, DELIVERY_DELAY_MS);
@@ -122,6 +123,10 @@ export class Recorder {
     return this.getActiveMs() >= MAX_ACTIVE_MS;
   }
 
+  private canOpenSegment(): boolean {
+    return this.setup.services.lifecycle.isInForeground() && !this.hasReachedCap();
+  }
+
   private handleEvent<Id extends StreamId>(streamId: Id, event: StreamEvents[Id]): void {
     this.measurement?.addEvent(streamId, event);
     const state = this.state.getState();
@@ -144,6 +149,7 @@ export class Recorder {
   private handleForegroundChange(isInForeground: boolean): void {
     if (isInForeground) {
       this.requireFreshEvents();
+      this.startMeasuringIfReady();
     } else if (this.isInPhase('running')) {
       this.state.setState({ isPausedByBackground: true });
       this.pauseRun();
@@ -152,12 +158,11 @@ export class Recorder {
 
   private requireFreshEvents(): void {
     this.freshAfterMs = this.setup.services.clock.getMonotonicMs();
-    this.state.setState({ waitingStreamIds: this.subscription?.streamIds ?? [] });
+    this.state.setState(state => markStreamsWaiting(state, this.subscription?.streamIds ?? []));
   }
 
   private startMeasuringIfReady(): void {
-    const isReady = this.state.getState().waitingStreamIds.length === 0;
-    if (isReady && this.setup.services.lifecycle.isInForeground()) {
+    if (this.state.getState().waitingStreamIds.length === 0) {
       this.startMeasuring();
     }
   }

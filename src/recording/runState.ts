@@ -35,15 +35,20 @@ export function markStreamDelivering(state: RunState, streamId: StreamId): Parti
 }
 
 /** The user can calibrate a compass, so the warm-up keeps waiting for it. Other faults end the wait. */
+export function markStreamsWaiting(
+  { faults }: Pick<RunState, 'faults'>,
+  streamIds: readonly StreamId[],
+): Partial<RunState> {
+  return {
+    waitingStreamIds: streamIds.filter(id => !faults.has(id) || faults.get(id) === 'uncalibrated'),
+  };
+}
+
 export function markStreamFault(
   state: RunState,
   streamId: StreamId,
   fault: StreamFault,
 ): Partial<RunState> {
-  return {
-    faults: new Map(state.faults).set(streamId, fault),
-    waitingStreamIds: state.waitingStreamIds.filter(
-      id => id !== streamId || fault === 'uncalibrated',
-    ),
-  };
+  const faults = new Map(state.faults).set(streamId, fault);
+  return { faults, ...markStreamsWaiting({ faults }, state.waitingStreamIds) };
 }
