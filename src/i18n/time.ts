@@ -1,18 +1,23 @@
 import type { Locale } from './locale';
 
+function formatTimeFields(...fields: number[]): string {
+  return fields.map(field => String(field).padStart(2, '0')).join(':');
+}
+
 /** hh:mm:ss, rounded down. */
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.floor(durationMs / 1000);
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
-  return [hours, minutes, totalSeconds % 60].map(part => String(part).padStart(2, '0')).join(':');
+  return formatTimeFields(hours, minutes, totalSeconds % 60);
 }
 
 /** The local date and time. The date reads "Today" on the day of `nowMs`, and omits that year. */
 export function formatDateTime(isoTime: string, nowMs: number, { language, t }: Locale): string {
   const date = new Date(isoTime);
   const now = new Date(nowMs);
-  const time = date.toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
+  // A 24-hour time needs no day period, which ICU 78 renders as "AM" or "PM" in Korean.
+  const time = formatTimeFields(date.getHours(), date.getMinutes());
   if (date.toDateString() === now.toDateString()) {
     return t('time.dateTime', { date: t('time.today'), time });
   }
