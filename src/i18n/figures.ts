@@ -14,8 +14,9 @@ export function formatAchievedRate(
   { achievedHz, requirement }: SensorResult,
   locale: Locale,
 ): string {
-  const digits = selectRateDigits(achievedHz);
   const minimaHz = THRESHOLDS.map(({ minRateRatio }) => minRateRatio * requirement.minRateHz);
+  // A rate that just misses 10 Hz stays below 10 and therefore keeps two fraction digits.
+  const digits = selectRateDigits(roundAgainstMinima(achievedHz, 2, minimaHz));
   return locale.formatFixed(roundAgainstMinima(achievedHz, digits, minimaHz), digits);
 }
 
