@@ -29,3 +29,27 @@ body {
 :lang(ko) {
   word-break: keep-all;
 }
+
+.tile-map {
+  position: absolute;
+  inset: 0;
+  padding: 10px 14px;
+  background: #dfe8dc;
+  color: #4b5549;
+  font: 12px Poppins-Medium;
+}
+
+.tile-map svg {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  fill: none;
+  stroke: #08820e;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.tile-map svg * {
+  vector-effect: non-scaling-stroke;
+}

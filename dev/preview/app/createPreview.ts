@@ -1,12 +1,12 @@
 import { systemClock } from '../../../src/sensors/clock';
 import type { DeviceInfo, Services } from '../../../src/types/services';
 import { applyCallOutcome } from '../../simulation/callOutcome';
+import { FastForwardClock } from '../../simulation/FastForwardClock';
 import { ScriptedSensorSource } from '../../simulation/ScriptedSensorSource';
 import { SimulatedPermissions } from '../../simulation/SimulatedPermissions';
 import { describeDevice } from '../../simulation/SimulatedPhone';
 import type { SimulationHandle } from '../SimulationHandle';
 import { createExportServices } from './exportServices';
-import { FastForwardClock } from './FastForwardClock';
 import { deletePersistentDatabase } from './persistentDatabase';
 import { PreviewLifecycle } from './PreviewLifecycle';
 import { openPreviewSessionStore } from './sessionStore';

@@ -1,5 +1,5 @@
-import { waitForDelay } from '../../../src/sensors/clock';
-import type { CancelTimer, Clock } from '../../../src/types/services';
+import { waitForDelay } from '../../src/sensors/clock';
+import type { CancelTimer, Clock } from '../../src/types/services';
 
 const MIN_STEP_MS = 1000;
 /** React renders after each step, so this bounds the real time that a long skip takes. */
