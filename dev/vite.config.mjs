@@ -55,7 +55,6 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: resolvePath('../build/preview'),
     emptyOutDir: true,
-    chunkSizeWarningLimit: Infinity,
     rolldownOptions: { input: PAGES.map(resolvePath), moduleTypes },
   },
 }));

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel warn';
+const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel error';
 
 function findChromiumPath(): string {
   return (
@@ -37,6 +37,9 @@ export function createPreviewConfig(defaultPort: number): PlaywrightTestConfig {
           '--disable-component-update',
           '--disable-domain-reliability',
           '--no-pings',
+          // Phones draw text without hinting or subpixel colours.
+          '--font-render-hinting=none',
+          '--disable-lcd-text',
         ],
       },
     },

@@ -3,7 +3,7 @@ import type { CancelTimer, Clock } from '../../src/types/services';
 
 const MIN_STEP_MS = 1000;
 /** React renders after each step, so this bounds the real time that a long skip takes. */
-const MAX_STEP_COUNT = 60;
+const MAX_STEP_COUNT = 20;
 
 interface Timer {
   dueMs: number;
