@@ -1,6 +1,6 @@
+import type { ChannelId } from '../types/sensors';
 import type { Grade, Verdict } from '../types/sessions';
 import type { Availability } from '../types/streams';
-import type { ChannelId } from '../types/sensors';
 import type { ColorName } from './tokens';
 
 export const GRADE_COLORS: Record<Grade, ColorName> = {

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { CARD_GAP, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
+import { IconButton } from './Button';
+import { FlexColumn, Row } from './layout';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  accessory?: ReactNode;
+  /** The width kept free on both sides, so that the title stays centred. */
+  sideWidth?: number;
+}
+
+export function ScreenHeader({ title, accessory, sideWidth = MIN_TOUCH_SIZE }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function goBack(): void {
+    // A second tap arrives after the screen has lost focus, and would close the screen below it.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <HeaderBar>
+      <Side $minWidth={sideWidth}>
+        <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
+      </Side>
+      <FlexColumn>
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+      </FlexColumn>
+      <TrailingSide $minWidth={sideWidth}>{accessory}</TrailingSide>
+    </HeaderBar>
+  );
+}
+
+export const HeaderBar = styled(Row)`
+  gap: 8px;
+  padding: ${CARD_GAP}px ${SCREEN_MARGIN}px;
+`;
+
+const Side = styled.View<{ $minWidth: number }>`
+  min-width: ${({ $minWidth }) => $minWidth}px;
+`;
+
+const TrailingSide = styled(Side)`
+  align-items: flex-end;
+`;

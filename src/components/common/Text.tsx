@@ -1,0 +1,65 @@
+import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useSetting } from '../../store/contexts';
+import type { ColorName } from '../../theme/tokens';
+import {
+  getNumberStyle,
+  getTextStyle,
+  type NumberSize,
+  type TextVariant,
+} from '../../theme/typography';
+
+export const MAX_TEXT_SCALE = 2;
+/** Numbers are already large, and many sit inside a dial of a fixed size. */
+const MAX_NUMBER_SCALE = 1.3;
+const WORD_JOINER = '\u2060';
+
+interface CommonProps extends TextProps {
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  children: string;
+}
+
+/** Android breaks Korean between any two syllables, and has no equivalent of `hangul-word`. */
+function joinHangulSyllables(text: string): string {
+  return text.replace(/[가-힣](?=[가-힣])/g, syllable => syllable + WORD_JOINER);
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  children,
+  ...props
+}: CommonProps & { variant?: TextVariant }) {
+  const { colors } = useTheme();
+  const language = useSetting('language');
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[getTextStyle(variant, language), { color: colors[color], textAlign: align }, style]}
+      {...props}
+    >
+      {Platform.OS === 'android' ? joinHangulSyllables(children) : children}
+    </NativeText>
+  );
+}
+
+export function NumberText({
+  size,
+  color = 'text',
+  align,
+  style,
+  ...props
+}: CommonProps & { size: NumberSize }) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_NUMBER_SCALE}
+      style={[getNumberStyle(size), { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
