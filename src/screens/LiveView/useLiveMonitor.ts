@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
+import type { StreamInfos } from '../../sensors/availability';
+import { LiveMonitor } from '../../sensors/LiveMonitor';
+import { useServices } from '../../store/contexts';
+import type { SensorId } from '../../types/sensors';
+
+/** Measures while the screen is visible. Each start gets a new monitor, so no gap is carried over. */
+export function useLiveMonitor(
+  sensorId: SensorId,
+  rateHz: number,
+  streamInfos: StreamInfos,
+): LiveMonitor {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  const isVisible = useIsInForeground() && isFocused;
+  const [monitor, setMonitor] = useState(() => new LiveMonitor(services, { sensorId, rateHz }));
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    const startedMonitor = new LiveMonitor(services, { sensorId, rateHz });
+    const stopMeasuring = startedMonitor.startMeasuring(streamInfos);
+    setMonitor(startedMonitor);
+    services.lifecycle.setKeepAwake(true);
+    return () => {
+      stopMeasuring();
+      services.lifecycle.setKeepAwake(false);
+    };
+  }, [isVisible, rateHz, sensorId, services, streamInfos]);
+
+  return monitor;
+}
