@@ -46,8 +46,12 @@ export class VirtualClock implements Clock {
   }
 
   /** Fires every timer that is due by the end of `durationMs`, and settles their promises. */
-  async advanceTime(durationMs: number): Promise<void> {
-    const endMs = this.monotonicMs + durationMs;
+  advanceTime(durationMs: number): Promise<void> {
+    return this.advanceTimeTo(this.monotonicMs + durationMs);
+  }
+
+  /** Reaches the monotonic time `endMs` exactly, which a sum of fractional durations may not. */
+  async advanceTimeTo(endMs: number): Promise<void> {
     do {
       this.fireTimersUntil(Math.min(this.monotonicMs + MAX_STEP_MS, endMs));
       await flushPromises();
