@@ -90,9 +90,8 @@ export async function writeWorkbook(options: WorkbookOptions): Promise<void> {
   await task.completeStep();
   const { completeParts, openWorksheets } = buildPackage(textSheets, sensorSheets);
 
-  const zip = new ZipWriter(writeChunk);
+  const zip = new ZipWriter(writeChunk, () => task.completeStep());
   for (const { path, xml } of completeParts) {
-    await task.completeStep();
     await zip.openEntry(path).writeFinalText(xml);
   }
   for (const worksheet of openWorksheets) {

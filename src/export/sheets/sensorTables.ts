@@ -25,6 +25,7 @@ export const GRADE_STYLES: Record<Grade, CellStyle> = {
   F: 'failure',
 };
 
+const FLOAT_DIGIT_COUNT = 6;
 const UNGROUPED_NUMBERS: NumberFormatter = {
   formatNumber: (value, fractionDigits) => value.toFixed(fractionDigits),
   formatFixed: (value, fractionDigits) => value.toFixed(fractionDigits),
@@ -60,6 +61,16 @@ function defineReasonField(id: keyof ReasonText, columnSpan: number): SensorFiel
 
 function defineTimingField(id: keyof Timing, style: CellStyle): SensorField {
   return { id, unit: 'ms', style, getValue: ({ timing }) => timing[id] };
+}
+
+/** The system declares these as 32-bit floats, so further digits are only conversion noise. */
+function defineChipField(id: 'range' | 'resolution', columnSpan: number): SensorField {
+  return {
+    id,
+    style: 'number',
+    columnSpan,
+    getValue: ({ hardware }) => hardware && Number(hardware[id].toPrecision(FLOAT_DIGIT_COUNT)),
+  };
 }
 
 function describeSource({ sensorId }: SensorReport, { t }: Locale): string {
@@ -130,13 +141,8 @@ const HARDWARE_FIELDS: readonly SensorField[] = [
   { id: 'hardwareName', columnSpan: 2, getValue: ({ hardware }) => hardware?.name ?? null },
   { id: 'vendor', columnSpan: 2, getValue: ({ hardware }) => hardware?.vendor ?? null },
   { id: 'hardwareUnit', getValue: ({ hardware }) => hardware?.unit ?? null },
-  { id: 'range', style: 'number', getValue: ({ hardware }) => hardware?.range ?? null },
-  {
-    id: 'resolution',
-    style: 'number',
-    columnSpan: 2,
-    getValue: ({ hardware }) => hardware?.resolution ?? null,
-  },
+  defineChipField('range', 1),
+  defineChipField('resolution', 2),
   {
     id: 'declaredRate',
     unit: 'Hz',

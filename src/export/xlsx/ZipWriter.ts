@@ -1,13 +1,26 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-/** Compression takes most of an export's time, so it runs at the fastest level. */
+/** Compression takes most of an export's time, so it runs at the fastest level, in short slices. */
 const COMPRESSION_LEVEL = 1;
+const SLICE_BYTE_COUNT = 16_384;
+/** Without a dictionary, fflate buffers an entry's first 96 KiB and compresses them in one call. */
+const EMPTY_DICTIONARY = new Uint8Array(0);
 /** fflate defaults to the current date, and throws if the phone's clock is set before 1980. */
 const ENTRY_DATE = new Date(2000, 0, 1);
 
 interface ZipEntry {
   writeText(text: string): Promise<void>;
   writeFinalText(text: string): Promise<void>;
+}
+
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 /** Streams a zip archive to `writeChunk`. Each entry must be finished before the next is opened. */
@@ -20,10 +33,13 @@ export class ZipWriter {
     this.pendingChunks.push(chunk);
   });
 
-  constructor(private readonly writeChunk: (bytes: Uint8Array) => Promise<void>) {}
+  constructor(
+    private readonly writeChunk: (bytes: Uint8Array) => Promise<void>,
+    private readonly onSliceCompressed: () => Promise<void>,
+  ) {}
 
   openEntry(path: string): ZipEntry {
-    const stream = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
+    const stream = new ZipDeflate(path, { level: COMPRESSION_LEVEL, dictionary: EMPTY_DICTIONARY });
     stream.mtime = ENTRY_DATE;
     this.zip.add(stream);
     return {
@@ -37,14 +53,21 @@ export class ZipWriter {
     return this.flushChunks();
   }
 
-  private compressText(stream: ZipDeflate, text: string, isFinal: boolean): Promise<void> {
-    stream.push(strToU8(text), isFinal);
-    return this.flushChunks();
+  private async compressText(stream: ZipDeflate, text: string, isFinal: boolean): Promise<void> {
+    const bytes = strToU8(text);
+    for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
+      stream.push(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
+      await this.onSliceCompressed();
+    }
+    if (isFinal) {
+      stream.push(new Uint8Array(0), true);
+    }
+    await this.flushChunks();
   }
 
   private async flushChunks(): Promise<void> {
-    for (const chunk of this.pendingChunks.splice(0)) {
-      await this.writeChunk(chunk);
+    if (this.pendingChunks.length > 0) {
+      await this.writeChunk(concatenateChunks(this.pendingChunks.splice(0)));
     }
   }
 }
