@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-const WIDTH_BEFORE_LAYOUT = 280;
+/** Narrow enough that nothing overflows or wraps in the first frame of a 320 pt screen. */
+const WIDTH_BEFORE_LAYOUT = 230;
 
 export function useLayoutWidth() {
   const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);

@@ -13,6 +13,7 @@ import type { SensorId } from '../types/sensors';
 import type { SensorResult, SessionRecord } from '../types/sessions';
 import { formatAchievedRate, formatDropout, formatMeanAccuracy } from './figures';
 import type { Locale } from './locale';
+import { formatSensorNames } from './sensorText';
 
 export interface ReasonText {
   cause: string;
@@ -108,7 +109,7 @@ export function describeResult(
   return listReasons(result, activeMs).map(reason => describeReason(reason, result, locale));
 }
 
-/** What limits the session most, then every missed accuracy limit and every constant sensor. */
+/** What limits the session most, then every missed accuracy limit, then the constant sensors. */
 export function describeLimits({ session, results }: SessionRecord, locale: Locale): string[] {
   const { t } = locale;
   const lines = new Set<string>();
@@ -129,9 +130,20 @@ export function describeLimits({ session, results }: SessionRecord, locale: Loca
     if (accuracyReason) {
       addLine(result, describeReason(accuracyReason, result, locale).cause);
     }
-    if (isFlaggedConstant(result)) {
-      addLine(result, t('reasons.constant'));
-    }
   }
-  return [...lines];
+  const constantWarning = describeConstantSensors(results, locale);
+  return constantWarning === null ? [...lines] : [...lines, constantWarning];
+}
+
+/** Names the motion sensors whose values never changed, or returns null when there is none. */
+export function describeConstantSensors(
+  results: readonly SensorResult[],
+  locale: Locale,
+): string | null {
+  const sensorIds = results.filter(isFlaggedConstant).map(({ sensorId }) => sensorId);
+  if (sensorIds.length === 0) {
+    return null;
+  }
+  const sensor = formatSensorNames(sensorIds, locale);
+  return locale.t('scoreCard.sensorReason', { sensor, reason: locale.t('reasons.constant') });
 }

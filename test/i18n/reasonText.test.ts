@@ -75,7 +75,7 @@ describe('describeReason', () => {
     {
       reason: 'high_dropout',
       result: { sensorId: 'accel', dropoutPct: 2.01 },
-      cause: 'Missed 2.1% of its intervals. Grade A allows 2%.',
+      cause: 'Dropped out in 2.1% of its intervals. Grade A allows 2%.',
     },
     {
       reason: 'late_first_fix',
@@ -133,7 +133,7 @@ describe('describeResult', () => {
 
     expect(describeResult(result, 60_000, locale)).toEqual([
       { cause: 'Delivered 15.0 Hz. Grade A needs 25 Hz.' },
-      { cause: 'Missed 40.0% of its intervals. Grade A allows 2%.' },
+      { cause: 'Dropped out in 40.0% of its intervals. Grade A allows 2%.' },
     ]);
   });
 });
@@ -184,7 +184,7 @@ describe('describeLimits', () => {
     const record = buildRecord({ results: [{ ...INACCURATE_POSITION, dropoutPct: 5 }] });
 
     expect(describeLimits(record, locale)).toEqual([
-      'Position: Missed 5.0% of its intervals. Grade A allows 2%.',
+      'Position: Dropped out in 5.0% of its intervals. Grade A allows 2%.',
       'Position: Accurate to 14 m on average. Grade A needs 10 m.',
     ]);
   });

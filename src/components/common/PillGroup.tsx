@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { GrowingButton } from './Button';
-import { WrappingRow } from './layout';
+import { EvenRow } from './EvenRow';
 
 interface PillGroupProps<Value> {
   label: string;
@@ -24,25 +25,25 @@ export function PillGroup<Value extends string | number>({
   isGrid = false,
 }: PillGroupProps<Value>) {
   return (
-    <WrappingRow $gap={isGrid ? 8 : 6} role="radiogroup" aria-label={label}>
-      {values.map(value => (
-        <Pill
-          key={value}
-          role="radio"
-          aria-checked={value === selectedValue}
-          label={getLabel(value)}
-          variant={value === selectedValue ? 'primary' : 'secondary'}
-          isCompact
-          disabled={isDisabled?.(value)}
-          onPress={() => onSelect(value)}
-          $minWidthPct={isGrid ? 40 : 80 / values.length}
-        />
-      ))}
-    </WrappingRow>
+    <View role="radiogroup" aria-label={label}>
+      <EvenRow gap={isGrid ? 8 : 6} columnCount={isGrid ? 2 : values.length}>
+        {values.map(value => (
+          <Pill
+            key={value}
+            role="radio"
+            aria-checked={value === selectedValue}
+            label={getLabel(value)}
+            variant={value === selectedValue ? 'primary' : 'secondary'}
+            isCompact
+            disabled={isDisabled?.(value)}
+            onPress={() => onSelect(value)}
+          />
+        ))}
+      </EvenRow>
+    </View>
   );
 }
 
-const Pill = styled(GrowingButton)<{ $minWidthPct: number }>`
-  min-width: ${({ $minWidthPct }) => $minWidthPct}%;
+const Pill = styled(GrowingButton)`
   padding: 4px;
 `;

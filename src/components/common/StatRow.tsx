@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Inset } from './Card';
+import { EvenRow } from './EvenRow';
 import { Quantity } from './Quantity';
 import { Text } from './Text';
 
@@ -9,30 +10,22 @@ export interface Stat {
   unit?: string;
 }
 
-/** Tiles of equal width, which wrap when a narrow screen or large text leaves no room. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
   return (
-    <Container>
+    <EvenRow gap={8}>
       {stats.map(({ label, value, unit }) => (
-        <StatTile key={label} accessible $minWidthPct={92 / stats.length}>
+        <StatTile key={label} accessible>
           <Text variant="caption" color="mutedText">
             {label}
           </Text>
           <Quantity value={value} unit={unit} size="large" />
         </StatTile>
       ))}
-    </Container>
+    </EvenRow>
   );
 }
 
-const Container = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  gap: 8px;
-`;
-
-const StatTile = styled(Inset)<{ $minWidthPct: number }>`
+const StatTile = styled(Inset)`
   flex-grow: 1;
   gap: 2px;
-  min-width: ${({ $minWidthPct }) => $minWidthPct}%;
 `;

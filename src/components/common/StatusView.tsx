@@ -36,7 +36,7 @@ export function StatusView({ icon, color, title, body, hint, action }: StatusVie
           </Text>
         )}
       </CenteredColumn>
-      {action && <Button {...action} />}
+      {action && <ActionButton {...action} />}
     </Container>
   );
 }
@@ -61,6 +61,10 @@ export function ErrorView({
     />
   );
 }
+
+const ActionButton = styled(Button)`
+  min-width: 160px;
+`;
 
 const Container = styled(CenteredColumn)`
   flex-grow: 1;

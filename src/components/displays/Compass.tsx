@@ -85,7 +85,7 @@ export function Compass({ headingDeg }: { headingDeg: number | undefined }) {
         <Path d="M0 0H16L8 12Z" fill={colors.accent} />
       </Svg>
       <CenteredColumn>
-        <Animated.View style={dialStyle}>
+        <Animated.View style={[dialStyle, !hasValue && styles.inactiveDial]}>
           <Svg width={2 * RADIUS} height={2 * RADIUS}>
             <Circle cx={RADIUS} cy={RADIUS} r={RADIUS} fill={colors.inset} />
             <Path d={MINOR_TICKS} stroke={colors.mutedText} strokeWidth={1} />
@@ -118,6 +118,7 @@ export function Compass({ headingDeg }: { headingDeg: number | undefined }) {
 }
 
 const styles = StyleSheet.create({
+  inactiveDial: { opacity: 0.4 },
   letter: {
     position: 'absolute',
     width: 24,

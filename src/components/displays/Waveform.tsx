@@ -9,6 +9,7 @@ import type { SensorId } from '../../types/sensors';
 import { Column, FlexColumn, SpreadRow } from '../common/layout';
 import { Quantity } from '../common/Quantity';
 import { Text } from '../common/Text';
+import { AxisLabel, HorizontalAxis } from './axes';
 import { DISPLAY_RULES } from './displayRules';
 import { TracePlot } from './TracePlot';
 import { useValueFormat } from './useValueFormat';
@@ -45,6 +46,10 @@ export function Waveform({ sensorId, readingWindow, endLabel }: WaveformProps) {
   };
   const traces = buildTraces(sensorId, readingWindow, { ...plot, unitFactor });
   const latestValues = readingWindow.readings.at(-1)?.values;
+
+  function formatOffset(ageMs: number): string {
+    return t('units.seconds', { value: formatNumber(-ageMs / 1000) });
+  }
 
   function formatAxisValue(value: number): string {
     if (sensorId === 'proximity') {
@@ -88,22 +93,15 @@ export function Waveform({ sensorId, readingWindow, endLabel }: WaveformProps) {
         );
       })}
       <TimeAxis $endMargin={axisWidth}>
-        <AxisLabel>{t('units.seconds', { value: formatNumber(-WINDOW_MS / 1000) })}</AxisLabel>
-        <MiddleLabel align="center">
-          {t('units.seconds', { value: formatNumber(-WINDOW_MS / 2000) })}
-        </MiddleLabel>
-        <AxisLabel>{endLabel}</AxisLabel>
+        <HorizontalAxis
+          start={formatOffset(WINDOW_MS)}
+          middle={formatOffset(WINDOW_MS / 2)}
+          end={endLabel}
+        />
       </TimeAxis>
     </Column>
   );
 }
-
-const AxisLabel = styled(Text).attrs({ variant: 'caption', color: 'mutedText' })``;
-
-const MiddleLabel = styled(AxisLabel)`
-  position: absolute;
-  width: 100%;
-`;
 
 const PlotRow = styled.View`
   flex-direction: row;
@@ -115,6 +113,6 @@ const ValueAxis = styled.View<{ $width: number }>`
   min-width: ${({ $width }) => $width}px;
 `;
 
-const TimeAxis = styled(SpreadRow)<{ $endMargin: number }>`
+const TimeAxis = styled.View<{ $endMargin: number }>`
   margin-right: ${({ $endMargin }) => $endMargin}px;
 `;

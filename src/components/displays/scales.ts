@@ -2,13 +2,9 @@ export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-export function roundDownToPowerOfTen(value: number): number {
-  return Number(`1e${Math.floor(Math.log10(value))}`);
-}
-
 /** Returns the smallest of 1, 2, 5, 10, 20 and so on, in any decade, that is at least `value`. */
 export function roundUpToScaleStep(value: number): number {
-  const decade = roundDownToPowerOfTen(value);
+  const decade = 10 ** Math.floor(Math.log10(value));
   return decade * ([1, 2, 5].find(multiple => multiple * decade >= value) ?? 10);
 }
 

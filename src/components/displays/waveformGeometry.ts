@@ -2,7 +2,7 @@ import { SENSORS } from '../../sensors/catalog';
 import { type ReadingWindow, WINDOW_MS } from '../../sensors/ReadingBuffer';
 import type { ChannelId, Reading, SensorId } from '../../types/sensors';
 import { DISPLAY_RULES, type DisplayRule, type ValueRange } from './displayRules';
-import { clampValue, roundDownToPowerOfTen, roundUpToScaleStep } from './scales';
+import { clampValue, roundUpToScaleStep } from './scales';
 
 /** Paths use whole tenths of a point, because integers convert to text much faster than fractions. */
 export const PATH_UNITS_PER_POINT = 10;
@@ -43,7 +43,7 @@ function computeExtent(values: readonly number[]): ValueRange {
 
 /** Centres `span` on a round value near the middle of `extent`, so the labels are short and steady. */
 function computeAxisRange(extent: ValueRange, span: number, { bounds }: DisplayRule): ValueRange {
-  const step = roundDownToPowerOfTen(span / 10);
+  const step = roundUpToScaleStep(span / 12);
   const min = Math.round((extent.min + extent.max) / 2 / step) * step - span / 2;
   if (!bounds) {
     return { min, max: min + span };

@@ -5,7 +5,7 @@ import { computeShortestTurnDeg } from '../displays/scales';
 const METRES_PER_LATITUDE_DEGREE = 111_195;
 /** A phone at rest wanders by a few metres, and that must not fill the map. */
 const MIN_EXTENT_M = 80;
-const MARGIN_FACTOR = 1.6;
+const MARGIN_FACTOR = 1.5;
 
 export interface Point {
   x: number;

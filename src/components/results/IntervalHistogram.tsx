@@ -2,8 +2,9 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { IntervalDistribution } from '../../analysis/timing';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { useLocale } from '../../hooks/useLocale';
 import { Column } from '../common/layout';
-import { Text } from '../common/Text';
+import { HorizontalAxis } from '../displays/axes';
 
 /** The marked interval lies in the middle of the axis. */
 const BINS_PER_MARKED_INTERVAL = 8;
@@ -30,12 +31,11 @@ export function IntervalHistogram({
   markerLabel,
   spokenLabel,
 }: IntervalHistogramProps) {
+  const { formatNumber } = useLocale();
   const { colors } = useTheme();
   const { width, handleLayout } = useLayoutWidth();
-  const binCounts = distribution.computeHistogram(
-    markedIntervalMs / BINS_PER_MARKED_INTERVAL,
-    BIN_COUNT,
-  );
+  const binWidthMs = markedIntervalMs / BINS_PER_MARKED_INTERVAL;
+  const binCounts = distribution.computeHistogram(binWidthMs, BIN_COUNT);
   const maxCount = Math.max(...binCounts);
   const barPitch = width / BIN_COUNT;
 
@@ -61,9 +61,11 @@ export function IntervalHistogram({
         })}
         <Path d={`M${width / 2} 0V${HEIGHT}`} stroke={colors.mutedText} strokeDasharray={[3, 3]} />
       </Svg>
-      <Text variant="caption" color="mutedText" align="center">
-        {markerLabel}
-      </Text>
+      <HorizontalAxis
+        start={formatNumber(0)}
+        middle={markerLabel}
+        end={`${formatNumber(BIN_COUNT * binWidthMs)}+`}
+      />
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { isTooShortToJudge, MIN_JUDGED_ACTIVE_MS } from '../../grading/verdict';
+import { isMandatoryFailure, isTooShortToJudge, MIN_JUDGED_ACTIVE_MS } from '../../grading/verdict';
 import { useLocale } from '../../hooks/useLocale';
 import { NO_VALUE } from '../../i18n/numbers';
-import { describeLimits } from '../../i18n/reasonText';
+import { describeConstantSensors, describeLimits } from '../../i18n/reasonText';
 import { GRADE_COLORS, VERDICT_COLORS } from '../../theme/statusColors';
 import type { SensorId } from '../../types/sensors';
 import type { Grade, SessionRecord } from '../../types/sessions';
@@ -44,6 +44,8 @@ export function ScoreCard({ record, isPending = false }: ScoreCardProps) {
   const isTooShort = isTooShortToJudge(activeMs);
   const color = isTooShort ? 'mutedText' : VERDICT_COLORS[verdict];
   const limits = isPending ? [] : describeLimits(record, locale);
+  const constantWarning = describeConstantSensors(record.results, locale);
+  const hasMandatoryFailure = !isTooShort && record.results.some(isMandatoryFailure);
   const defaultNote = isTooShort
     ? t('scoreCard.tooShortHint', { seconds: MIN_JUDGED_ACTIVE_MS / 1000 })
     : t('scoreCard.allMet');
@@ -61,8 +63,13 @@ export function ScoreCard({ record, isPending = false }: ScoreCardProps) {
               <Badge icon="hourglass-half" color="warning" label={t('scoreCard.tooShort')} />
             </Row>
           )}
+          {hasMandatoryFailure && <Text variant="caption">{t('scoreCard.mandatoryFailure')}</Text>}
           {(limits.length > 0 ? limits : [defaultNote]).map(note => (
-            <Text key={note} variant="caption" color="mutedText">
+            <Text
+              key={note}
+              variant="caption"
+              color={note === constantWarning ? 'warning' : 'mutedText'}
+            >
               {note}
             </Text>
           ))}

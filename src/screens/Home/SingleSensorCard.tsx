@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { Badge } from '../../components/common/Badge';
-import { Column, Row } from '../../components/common/layout';
+import { Row } from '../../components/common/layout';
 import { useStreamInfos } from '../../hooks/sensorAccess';
 import { getSensorInfo, type StreamInfos } from '../../sensors/availability';
 import { SENSOR_IDS } from '../../sensors/catalog';
@@ -46,28 +46,27 @@ export function SingleSensorCard({ onPress }: { onPress(): void }) {
     : t('availability.checking');
   return (
     <ModeCard onPress={onPress}>
-      <Column $gap={12}>
-        <Row>
-          <Badge label={sensorCount} color={streamInfos ? 'accent' : 'mutedText'} hasDot />
-        </Row>
-        <Svg
-          width="100%"
-          height={ART_HEIGHT}
-          viewBox={`0 0 ${ART_WIDTH} ${ART_HEIGHT}`}
-          preserveAspectRatio="none"
-        >
-          {ART_WAVES.map(({ channelId, path }) => (
-            <Path
-              key={channelId}
-              d={path}
-              fill="none"
-              stroke={colors[getChannelColor(channelId)]}
-              strokeWidth={2}
-              strokeLinejoin="round"
-            />
-          ))}
-        </Svg>
-      </Column>
+      <Row>
+        <Badge label={sensorCount} color={streamInfos ? 'accent' : 'mutedText'} hasDot />
+      </Row>
+      <Svg
+        width="100%"
+        height={ART_HEIGHT}
+        viewBox={`0 0 ${ART_WIDTH} ${ART_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        {ART_WAVES.map(({ channelId, path }) => (
+          <Path
+            key={channelId}
+            d={path}
+            fill="none"
+            stroke={colors[getChannelColor(channelId)]}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        ))}
+      </Svg>
+
       <ModeCaption title={t('picker.title')} body={t('home.singleSensorBody')} />
     </ModeCard>
   );

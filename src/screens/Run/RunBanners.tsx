@@ -17,9 +17,11 @@ export function RunBanners({
 }) {
   const locale = useLocale();
   const { t } = locale;
-  const { phase, hasWriteError, isPausedByBackground, waitingStreamIds, faults } = useStore(
-    recorder.state,
-  );
+  const phase = useStore(recorder.state, state => state.phase);
+  const hasWriteError = useStore(recorder.state, state => state.hasWriteError);
+  const isPausedByBackground = useStore(recorder.state, state => state.isPausedByBackground);
+  const waitingStreamIds = useStore(recorder.state, state => state.waitingStreamIds);
+  const faults = useStore(recorder.state, state => state.faults);
   const waitingSensorIds = sensorIds.filter(sensorId =>
     listRequiredStreamIds(sensorId).some(streamId => waitingStreamIds.includes(streamId)),
   );

@@ -4,6 +4,7 @@ import { Card } from '../../components/common/Card';
 import { LiveInstrument, LiveWaveform } from '../../components/displays/liveDisplays';
 import { ResultFigures } from '../../components/results/ResultFigures';
 import { UnavailableSensor } from '../../components/results/UnavailableSensor';
+import { isTooShortToJudge } from '../../grading/verdict';
 import { useLocale } from '../../hooks/useLocale';
 import { describeResult } from '../../i18n/reasonText';
 import type { Recorder } from '../../recording/Recorder';
@@ -18,12 +19,14 @@ interface SensorPanelProps {
 /** The content of one sensor's tab. */
 export function SensorPanel({ recorder, result, activeMs }: SensorPanelProps) {
   const locale = useLocale();
-  const { phase, polylines } = useStore(recorder.state);
+  const isPaused = useStore(recorder.state, state => state.phase !== 'running');
+  const polylines = useStore(recorder.state, state => state.polylines);
+  const reasons = isTooShortToJudge(activeMs) ? [] : describeResult(result, activeMs, locale);
   const { sensorId, status } = result;
   const displayProps = {
     sensorId,
     readWindow: () => recorder.readWindow(sensorId),
-    isPaused: phase !== 'running',
+    isPaused,
   };
 
   if (status !== 'available') {
@@ -38,7 +41,7 @@ export function SensorPanel({ recorder, result, activeMs }: SensorPanelProps) {
       <LiveInstrument {...displayProps} polylines={polylines} />
       <LiveWaveform {...displayProps} />
       <ResultFigures result={result} />
-      {describeResult(result, activeMs, locale).map(({ cause }, index) => (
+      {reasons.map(({ cause }, index) => (
         <Banner key={index} tone="warning" message={cause} />
       ))}
     </Card>

@@ -7,7 +7,7 @@ import { NumberText, Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { isFlaggedConstant } from '../../grading/reasons';
 import { useLocale } from '../../hooks/useLocale';
-import { formatAchievedRate, formatDropout } from '../../i18n/figures';
+import { formatAchievedRate, formatDropout, formatMeanAccuracy } from '../../i18n/figures';
 import { describeResult } from '../../i18n/reasonText';
 import { joinDetails } from '../../i18n/sessionText';
 import { GRADE_COLORS } from '../../theme/statusColors';
@@ -34,6 +34,9 @@ export function SensorResultCard({
     t('figures.sampleCount', { count: samples, value: formatNumber(samples) }),
     t('units.hertz', { value: formatAchievedRate(result, locale) }),
     t('figures.dropoutValue', { value: formatDropout(result, locale) }),
+    result.meanAccuracy === null
+      ? ''
+      : t('figures.accuracyValue', { value: formatMeanAccuracy(result, locale) }),
   );
 
   return (
@@ -53,7 +56,7 @@ export function SensorResultCard({
           <FlexColumn $gap={2}>
             <Text variant="label">{sensor}</Text>
             {causes.map(cause => (
-              <Text key={cause} variant="caption" color={GRADE_COLORS[grade]}>
+              <Text key={cause} variant="caption">
                 {cause}
               </Text>
             ))}

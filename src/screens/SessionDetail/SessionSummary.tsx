@@ -27,11 +27,10 @@ export function SessionSummary({ record }: { record: SessionRecord }) {
           {getSessionTitle(session, locale)}
         </Text>
         <Text variant="caption" color="mutedText">
-          {joinDetails(
-            formatSessionSubtitle(session, clock.getWallTimeMs(), locale),
-            session.deviceModel,
-            formatSystem(session),
-          )}
+          {formatSessionSubtitle(session, clock.getWallTimeMs(), locale)}
+        </Text>
+        <Text variant="caption" color="mutedText">
+          {joinDetails(session.deviceModel, formatSystem(session))}
         </Text>
       </Column>
       <WrappingRow $gap={6}>

@@ -36,20 +36,30 @@ function assumeAvailable(
 function PermissionRequestBanner({ requirements, streamInfos }: PreCheckProps) {
   const locale = useLocale();
   const { t } = locale;
-  const permissionIds = listNeededPermissionIds(
-    requirements.map(({ sensorId }) => sensorId),
-    streamInfos,
+
+  function formatNeededPermissions(subset: readonly Requirement[]): string {
+    return formatPermissionNames(
+      listNeededPermissionIds(
+        subset.map(({ sensorId }) => sensorId),
+        streamInfos,
+      ),
+      locale,
+    );
+  }
+
+  const mandatoryPermissions = formatNeededPermissions(
+    requirements.filter(({ mandatory }) => mandatory),
   );
   return (
     <Banner
       tone="warning"
       icon="key"
       message={t('situationDetail.permissionAtStart', {
-        permissions: formatPermissionNames(permissionIds, locale),
+        permissions: formatNeededPermissions(requirements),
       })}
       detail={
-        requirements.some(({ mandatory }) => mandatory)
-          ? t('situationDetail.withoutPermission')
+        mandatoryPermissions
+          ? t('situationDetail.withoutPermission', { permissions: mandatoryPermissions })
           : undefined
       }
     />
