@@ -6,6 +6,7 @@ import {
   MIN_MARGINAL_SCORE,
 } from '../../grading/verdict';
 import type { Locale } from '../../i18n/locale';
+import { formatSensorNames } from '../../i18n/sensorText';
 import { isPolledSensor, SENSOR_IDS, SENSORS } from '../../sensors/catalog';
 import {
   BAR_THRESHOLDS_DBM,
@@ -17,7 +18,6 @@ import {
   TIME_CONSTANT_WITH_GYROSCOPE_MS,
   TIME_CONSTANT_WITHOUT_GYROSCOPE_MS,
 } from '../../sensors/GravityFilter';
-import type { SensorId } from '../../types/sensors';
 import type { CellStyle } from '../xlsx/styles';
 import { GRADE_STYLES } from './sensorTables';
 import { VERDICT_STYLES } from './sessionFields';
@@ -67,15 +67,12 @@ function describeVerdicts({ t }: Locale): Definition[] {
   ];
 }
 
-function describeConventions({ t, formatNumber }: Locale): Definition[] {
-  function formatSensorList(isIncluded: (sensorId: SensorId) => boolean | undefined): string {
-    const names = SENSOR_IDS.filter(isIncluded).map(sensorId => t(`sensors.${sensorId}`));
-    return names.join(t('common.listSeparator'));
-  }
-
-  const gravity = formatNumber(STANDARD_GRAVITY);
-  const derivedSensors = formatSensorList(sensorId => SENSORS[sensorId].isDerived);
-  const polledSensors = formatSensorList(isPolledSensor);
+function describeConventions(locale: Locale): Definition[] {
+  const { t } = locale;
+  const gravity = locale.formatNumber(STANDARD_GRAVITY);
+  const derivedIds = SENSOR_IDS.filter(sensorId => SENSORS[sensorId].isDerived);
+  const derivedSensors = formatSensorNames(derivedIds, locale);
+  const polledSensors = formatSensorNames(SENSOR_IDS.filter(isPolledSensor), locale);
   return [
     [t('workbook.terms.time'), t('workbook.conventions.time')],
     [t('workbook.terms.axes'), t('workbook.conventions.axes')],
