@@ -10,7 +10,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function TileMap({ polylines, position, region, onTilesLoaded }: TileMapProps) {
   const theme = useTheme();
-  const { accent, info } = theme.colors;
+  const { accent, info, inset, onFill } = theme.colors;
   const coordinate = position && { latitude: position.latitude, longitude: position.longitude };
 
   // The map follows `region` and takes no touches, so a drag over it scrolls the screen.
@@ -31,7 +31,7 @@ export function TileMap({ polylines, position, region, onTilesLoaded }: TileMapP
         ))}
         {listPolylineEnds(polylines).map((end, index) => (
           <Marker key={index} coordinate={end} anchor={CENTER_ANCHOR}>
-            <EndDot />
+            <Dot $size={12} $fill={inset} $outline={accent} />
           </Marker>
         ))}
         {coordinate && position.accuracyM !== null && (
@@ -45,7 +45,7 @@ export function TileMap({ polylines, position, region, onTilesLoaded }: TileMapP
         )}
         {coordinate && (
           <Marker coordinate={coordinate} anchor={CENTER_ANCHOR} zIndex={1}>
-            <PositionDot />
+            <Dot $size={16} $fill={info} $outline={onFill} />
           </Marker>
         )}
       </MapView>
@@ -53,18 +53,10 @@ export function TileMap({ polylines, position, region, onTilesLoaded }: TileMapP
   );
 }
 
-const EndDot = styled.View`
-  width: 12px;
-  height: 12px;
-  border-radius: 6px;
-  border: 2.5px solid ${({ theme }) => theme.colors.accent};
-  background-color: ${({ theme }) => theme.colors.inset};
-`;
-
-const PositionDot = styled.View`
-  width: 16px;
-  height: 16px;
-  border-radius: 8px;
-  border: 2.5px solid ${({ theme }) => theme.colors.onFill};
-  background-color: ${({ theme }) => theme.colors.info};
+const Dot = styled.View<{ $size: number; $fill: string; $outline: string }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  border-radius: ${({ $size }) => $size / 2}px;
+  border: 2.5px solid ${({ $outline }) => $outline};
+  background-color: ${({ $fill }) => $fill};
 `;
