@@ -3,8 +3,8 @@ import { waitForDelay } from '../sensors/clock';
 import type { ReadingWindow } from '../sensors/ReadingBuffer';
 import { type StreamSubscription, subscribeToSensors } from '../sensors/subscriptions';
 import type { SensorId } from '../types/sensors';
-import type { CancelTimer } from '../types/services';
 import type { StreamEvents, StreamFault, StreamId, Unsubscribe } from '../types/streams';
+import { BatchTimer } from './BatchTimer';
 import { type Batch, BatchWriter } from './BatchWriter';
 import { Measurement } from './Measurement';
 import { listSensorRequests, type RunSetup } from './runSetup';
@@ -26,15 +26,16 @@ export const DELIVERY_DELAY_MS = 250;
 export class Recorder {
   readonly state = createStore(() => INITIAL_RUN_STATE);
   private readonly writer: BatchWriter;
+  private readonly batchTimer: BatchTimer;
   private measurement: Measurement | null = null;
   private subscription: StreamSubscription | null = null;
   private unsubscribeFromForeground: Unsubscribe | null = null;
-  private cancelBatchTimer: CancelTimer | null = null;
   /** An event measured before this monotonic time comes from a cache. */
   private freshAfterMs = 0;
 
   constructor(private readonly setup: RunSetup) {
     this.writer = new BatchWriter(setup.store);
+    this.batchTimer = new BatchTimer(setup.services.clock, DELIVERY_DELAY_MS);
   }
 
   /** Subscribes, and calls `startMeasuring` once every stream has delivered a fresh event. */
@@ -90,7 +91,7 @@ export class Recorder {
       this.state.setState({ phase: 'cancelled' });
     } else if (this.measurement && this.isInPhase('running', 'paused')) {
       this.measurement.endSession();
-      this.cancelBatchTimer?.();
+      this.batchTimer.cancelTimer();
       this.state.setState({ phase: 'saving' });
       await waitForDelay(this.setup.services.clock, DELIVERY_DELAY_MS);
       this.releaseResources();
@@ -179,23 +180,11 @@ export class Recorder {
 
   /** Batches fall on whole seconds of active time, so the last one falls on `MAX_ACTIVE_MS`. */
   private scheduleBatch(measurement: Measurement): void {
-    const { clock } = this.setup.services;
     const offsetMs = this.isInPhase('running') ? this.getActiveMs() % BATCH_INTERVAL_MS : 0;
-    const delayMs = BATCH_INTERVAL_MS - offsetMs;
-    const dueMs = clock.getMonotonicMs() + delayMs;
-
-    this.cancelBatchTimer?.();
-    this.cancelBatchTimer = clock.startTimer(() => {
-      const hasStalled = clock.getMonotonicMs() - dueMs > DELIVERY_DELAY_MS;
-      if (hasStalled) {
-        this.cancelBatchTimer = clock.startTimer(
-          () => this.handleBatchTimer(measurement),
-          DELIVERY_DELAY_MS,
-        );
-      } else {
-        this.handleBatchTimer(measurement);
-      }
-    }, delayMs);
+    this.batchTimer.startTimer(
+      () => this.handleBatchTimer(measurement),
+      BATCH_INTERVAL_MS - offsetMs,
+    );
   }
 
   private handleBatchTimer(measurement: Measurement): void {
@@ -222,9 +211,10 @@ export class Recorder {
 
   private async flushBatches(): Promise<void> {
     await this.writer.flushBatches();
-    this.state.setState({
-      hasWriteError: this.writer.getFailureCount() >= WRITE_ERROR_FAILURE_COUNT,
-    });
+    const hasWriteError = this.writer.getFailureCount() >= WRITE_ERROR_FAILURE_COUNT;
+    if (hasWriteError !== this.state.getState().hasWriteError) {
+      this.state.setState({ hasWriteError });
+    }
   }
 
   private finishSaving(): void {
