@@ -1,5 +1,6 @@
 import type { Reading, Sample, SensorId, TimeRange } from '../types/sensors';
 import type { Session, SessionRecord } from '../types/sessions';
+import { decodeSamples } from './chunkCodec';
 import { MAX_CHUNK_SPAN_MS, splitIntoChunks } from './chunks';
 import { migrateDatabase } from './migrations';
 import * as rows from './rows';
@@ -18,16 +19,12 @@ class SqlSessionStore implements SessionStore {
     const { session, segments, results } = record;
     return this.enqueueTask(async () => {
       const changedSegments = segments.slice(this.closedSegmentCounts.get(session.id) ?? 0);
-      const segmentRows = changedSegments.map(rows.encodeSegmentRow);
-      const resultRows = results.map(rows.encodeResultRow);
       const chunkRows = splitIntoChunks(readings).map(chunk =>
         rows.encodeChunkRow(session.id, chunk),
       );
       await this.database.executeTransaction([
-        statements.buildSessionUpsert(rows.encodeSessionRow(session)),
-        ...segmentRows.map(row => statements.buildRowReplace('segments', row)),
-        ...resultRows.map(row => statements.buildRowReplace('results', row)),
-        ...chunkRows.map(row => statements.buildRowReplace('chunks', row)),
+        ...statements.buildRecordUpserts({ session, segments: changedSegments, results }),
+        ...statements.buildRowReplaces('chunks', chunkRows),
       ]);
       const openCount = segments.at(-1)?.endedAt === null ? 1 : 0;
       this.closedSegmentCounts.set(session.id, segments.length - openCount);
@@ -69,9 +66,11 @@ class SqlSessionStore implements SessionStore {
       endMs,
       startMs,
     ]);
-    return chunkRows
-      .flatMap(row => rows.decodeChunkRow(sessionId, sensorId, row))
-      .filter(({ t }) => t >= startMs && t < endMs);
+    const samples: Sample[] = [];
+    for (const { segmentIndex, data } of chunkRows) {
+      samples.push(...decodeSamples(data, { sessionId, segmentIndex, sensorId }, range));
+    }
+    return samples;
   }
 
   async readOverview(

@@ -1,4 +1,4 @@
-import type { Reading } from '../types/sensors';
+import type { Reading, Sample, TimeRange } from '../types/sensors';
 
 type EncodedFields = Pick<Reading, 't' | 'values' | 'accuracy'>;
 
@@ -25,7 +25,12 @@ export function encodeReadings(readings: readonly EncodedFields[]): ArrayBuffer 
   return numbers.buffer;
 }
 
-export function decodeReadings(data: ArrayBuffer): EncodedFields[] {
+/** Returns the samples of `data` that lie in `range`. */
+export function decodeSamples(
+  data: ArrayBuffer,
+  { sessionId, segmentIndex, sensorId }: Omit<Sample, keyof EncodedFields>,
+  range: TimeRange,
+): Sample[] {
   const numbers = Array.from(new Float64Array(data));
 
   function getNumber(index: number): number {
@@ -39,15 +44,21 @@ export function decodeReadings(data: ArrayBuffer): EncodedFields[] {
   const channelCount = getNumber(0);
   const accuracyFlag = getNumber(1);
   const stride = 1 + channelCount + accuracyFlag;
-  const readings: EncodedFields[] = [];
+  const samples: Sample[] = [];
   for (let offset = HEADER_LENGTH; offset < numbers.length; offset += stride) {
-    const valuesEnd = offset + 1 + channelCount;
-    const accuracy = accuracyFlag === 1 ? getNumber(valuesEnd) : NaN;
-    readings.push({
-      t: getNumber(offset),
-      values: numbers.slice(offset + 1, valuesEnd),
-      accuracy: Number.isNaN(accuracy) ? null : accuracy,
-    });
+    const t = getNumber(offset);
+    if (t >= range.startMs && t < range.endMs) {
+      const valuesEnd = offset + 1 + channelCount;
+      const accuracy = accuracyFlag === 1 ? getNumber(valuesEnd) : NaN;
+      samples.push({
+        sessionId,
+        segmentIndex,
+        sensorId,
+        t,
+        values: numbers.slice(offset + 1, valuesEnd),
+        accuracy: Number.isNaN(accuracy) ? null : accuracy,
+      });
+    }
   }
-  return readings;
+  return samples;
 }

@@ -1,6 +1,5 @@
-import type { Sample, SensorId } from '../types/sensors';
 import type { Segment, SensorResult, Session } from '../types/sessions';
-import { decodeReadings, encodeReadings } from './chunkCodec';
+import { encodeReadings } from './chunkCodec';
 import type { Chunk } from './chunks';
 import type { OverviewBucket } from './SessionStore';
 
@@ -69,17 +68,6 @@ export function encodeChunkRow(sessionId: string, chunk: Chunk) {
   const [max0 = null, max1 = null, max2 = null] = maxima;
   const data = encodeReadings(readings);
   return { sessionId, ...fields, min0, min1, min2, max0, max1, max2, data };
-}
-
-export function decodeChunkRow(sessionId: string, sensorId: SensorId, row: ChunkDataRow): Sample[] {
-  return decodeReadings(row.data).map(({ t, values, accuracy }) => ({
-    sessionId,
-    segmentIndex: row.segmentIndex,
-    sensorId,
-    t,
-    values,
-    accuracy,
-  }));
 }
 
 export function decodeOverviewRow(row: OverviewRow): OverviewBucket {

@@ -1,9 +1,13 @@
+import type { SessionRecord } from '../types/sessions';
+import { encodeResultRow, encodeSegmentRow, encodeSessionRow } from './rows';
 import type { SqlStatement, SqlValue } from './SqlDatabase';
 
 type ChildTable = (typeof CHILD_TABLES)[number];
 type SqlRow = Record<string, SqlValue>;
 
 const CHILD_TABLES = ['chunks', 'results', 'segments'] as const;
+/** Keeps the backlog of a long write failure far below SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_STATEMENT = 100;
 const IS_UNFINISHED = "state IN ('running', 'paused')";
 
 export const SELECT_SESSIONS = 'SELECT * FROM sessions ORDER BY startedAt DESC, rowid DESC';
@@ -55,24 +59,43 @@ export function buildSessionDelete(sessionId: string): SqlStatement[] {
   ].map(sql => ({ sql, parameters: [sessionId] }));
 }
 
-function formatValuesClause(row: SqlRow): string {
-  const columns = Object.keys(row);
-  return `(${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`;
+/** `rows` holds at least one row, and all have the same columns. */
+function buildValuesClause(rows: readonly SqlRow[]): Required<SqlStatement> {
+  const columns = Object.keys(rows[0] ?? {});
+  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  return {
+    sql: `(${columns.join(', ')}) VALUES ${rows.map(() => placeholders).join(', ')}`,
+    parameters: rows.flatMap(row => columns.map(column => row[column] ?? null)),
+  };
 }
 
 /** For a stored session, updates only the columns that change during a run. */
-export function buildSessionUpsert(row: SqlRow): SqlStatement {
+function buildSessionUpsert(row: SqlRow): SqlStatement {
+  const { sql, parameters } = buildValuesClause([row]);
   return {
-    sql: `INSERT INTO sessions ${formatValuesClause(row)} ON CONFLICT (id) DO UPDATE SET
+    sql: `INSERT INTO sessions ${sql} ON CONFLICT (id) DO UPDATE SET
       endedAt = excluded.endedAt, activeMs = excluded.activeMs, pauseCount = excluded.pauseCount,
       state = excluded.state, score = excluded.score, verdict = excluded.verdict`,
-    parameters: Object.values(row),
+    parameters,
   };
 }
 
-export function buildRowReplace(table: ChildTable, row: SqlRow): SqlStatement {
-  return {
-    sql: `REPLACE INTO ${table} ${formatValuesClause(row)}`,
-    parameters: Object.values(row),
-  };
+/** Rows share statements, because SQLite takes longer to prepare one than to write a row. */
+export function buildRowReplaces(table: ChildTable, rows: readonly SqlRow[]): SqlStatement[] {
+  const statements: SqlStatement[] = [];
+  for (let index = 0; index < rows.length; index += MAX_ROWS_PER_STATEMENT) {
+    const { sql, parameters } = buildValuesClause(
+      rows.slice(index, index + MAX_ROWS_PER_STATEMENT),
+    );
+    statements.push({ sql: `REPLACE INTO ${table} ${sql}`, parameters });
+  }
+  return statements;
+}
+
+export function buildRecordUpserts({ session, segments, results }: SessionRecord): SqlStatement[] {
+  return [
+    buildSessionUpsert(encodeSessionRow(session)),
+    ...buildRowReplaces('segments', segments.map(encodeSegmentRow)),
+    ...buildRowReplaces('results', results.map(encodeResultRow)),
+  ];
 }
