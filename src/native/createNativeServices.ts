@@ -1,6 +1,7 @@
 import { systemClock } from '../sensors/clock';
 import type { Services } from '../types/services';
 import { cacheFiles } from './cacheFiles';
+import { createPhoneClock } from './clock';
 import { readDeviceInfo } from './deviceInfo';
 import { lifecycle } from './lifecycle';
 import { createTileMapService } from './map/tileMapService';
@@ -11,12 +12,13 @@ import { createSettingsStorage } from './settingsStorage';
 import { shareSheet } from './shareSheet';
 
 export function createNativeServices(): Services {
+  const clock = createPhoneClock(systemClock, lifecycle);
   return {
-    sensorSource: createSensorSource(systemClock),
+    sensorSource: createSensorSource(clock),
     permissions,
     openSessionStore,
     settingsStorage: createSettingsStorage(),
-    clock: systemClock,
+    clock,
     cacheFiles,
     shareSheet,
     deviceInfo: readDeviceInfo(),
