@@ -1,7 +1,7 @@
 import { useReducer } from 'react';
 import { useInterval } from './useInterval';
 
-export const FRAME_INTERVAL_MS = 40;
+export const FRAME_INTERVAL_MS = 50;
 /** Slow enough to read a figure before it changes. */
 export const FIGURE_INTERVAL_MS = 500;
 

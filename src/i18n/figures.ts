@@ -10,30 +10,36 @@ export function selectRateDigits(rateHz: number): number {
   return rateHz < 9.995 ? 2 : 1;
 }
 
-export function formatAchievedRate(
-  { achievedHz, requirement }: SensorResult,
-  locale: Locale,
-): string {
+// Each figure is rounded so that a miss of a grade threshold still reads as a miss.
+
+export function roundAchievedRateHz({ achievedHz, requirement }: SensorResult): number {
   const minimaHz = THRESHOLDS.map(({ minRateRatio }) => minRateRatio * requirement.minRateHz);
   // A rate that just misses 10 Hz stays below 10 and therefore keeps two fraction digits.
   const digits = selectRateDigits(roundAgainstMinima(achievedHz, 2, minimaHz));
-  return locale.formatFixed(roundAgainstMinima(achievedHz, digits, minimaHz), digits);
+  return roundAgainstMinima(achievedHz, digits, minimaHz);
 }
 
-export function formatDropout({ dropoutPct }: SensorResult, locale: Locale): string {
+export function roundDropoutPct({ dropoutPct }: SensorResult): number {
   const maximaPct = THRESHOLDS.map(({ maxDropoutPct }) => maxDropoutPct);
-  return locale.formatFixed(roundAgainstMaxima(dropoutPct, 1, maximaPct), 1);
+  return roundAgainstMaxima(dropoutPct, 1, maximaPct);
 }
 
-export function formatMeanAccuracy(
-  { meanAccuracy, requirement }: SensorResult,
-  locale: Locale,
-): string {
-  if (meanAccuracy === null) {
-    return NO_VALUE;
-  }
-  return locale.formatNumber(
-    roundAgainstMaxima(meanAccuracy, 1, [requirement.maxAccuracyM ?? Infinity]),
-    1,
-  );
+export function roundMeanAccuracyM({ meanAccuracy, requirement }: SensorResult): number | null {
+  return meanAccuracy === null
+    ? null
+    : roundAgainstMaxima(meanAccuracy, 1, [requirement.maxAccuracyM ?? Infinity]);
+}
+
+export function formatAchievedRate(result: SensorResult, locale: Locale): string {
+  const rateHz = roundAchievedRateHz(result);
+  return locale.formatFixed(rateHz, selectRateDigits(rateHz));
+}
+
+export function formatDropout(result: SensorResult, locale: Locale): string {
+  return locale.formatFixed(roundDropoutPct(result), 1);
+}
+
+export function formatMeanAccuracy(result: SensorResult, locale: Locale): string {
+  const accuracyM = roundMeanAccuracyM(result);
+  return accuracyM === null ? NO_VALUE : locale.formatNumber(accuracyM, 1);
 }

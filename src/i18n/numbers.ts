@@ -13,6 +13,10 @@ export interface NumberFormatter {
   formatFixed(value: number, fractionDigits: number): string;
 }
 
+function roundToDigits(value: number, fractionDigits: number): number {
+  return Number(value.toFixed(fractionDigits));
+}
+
 export function createNumberFormatter(language: Language): NumberFormatter {
   // Constructing an Intl.NumberFormat is slow on Hermes, and displays format on every frame.
   const formats = new Map<string, Intl.NumberFormat>();
@@ -27,7 +31,7 @@ export function createNumberFormatter(language: Language): NumberFormatter {
       formats.get(key) ??
       new Intl.NumberFormat(language, { minimumFractionDigits, maximumFractionDigits });
     formats.set(key, format);
-    const roundedValue = Number(value.toFixed(maximumFractionDigits));
+    const roundedValue = roundToDigits(value, maximumFractionDigits);
     return (roundedValue < 0 ? MINUS_SIGN : '') + format.format(Math.abs(roundedValue));
   }
 
@@ -44,9 +48,11 @@ export function roundAgainstMaxima(
   fractionDigits: number,
   maxima: readonly number[],
 ): number {
-  const roundedValue = Number(value.toFixed(fractionDigits));
+  const roundedValue = roundToDigits(value, fractionDigits);
   const hidesMiss = maxima.some(maximum => value > maximum && roundedValue <= maximum);
-  return hidesMiss ? roundedValue + 10 ** -fractionDigits : roundedValue;
+  return hidesMiss
+    ? roundToDigits(roundedValue + 10 ** -fractionDigits, fractionDigits)
+    : roundedValue;
 }
 
 /** Rounds to the nearest, except that a value below one of `minima` stays below it. */

@@ -14,7 +14,7 @@ const TEXT_VARIANTS = {
   caption: { fontSize: 12, lineHeight: 17, fontWeight: 400 },
 } as const;
 
-const NUMBER_SIZES = { small: 12, medium: 16, large: 20, title: 28, dial: 40, hero: 48 };
+const NUMBER_SIZES = { small: 12, medium: 16, large: 20, title: 28, dial: 40, hero: 44 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 export type NumberSize = keyof typeof NUMBER_SIZES;

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -18,7 +18,12 @@ interface DialogProps {
 }
 
 /** Shown for as long as it is mounted. Its content scrolls above the keyboard. */
-export function Dialog({ title, onDismiss, children }: PropsWithChildren<DialogProps>) {
+export function Dialog({
+  title,
+  onDismiss,
+  onShown,
+  children,
+}: PropsWithChildren<DialogProps & { onShown?(): void }>) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -27,7 +32,16 @@ export function Dialog({ title, onDismiss, children }: PropsWithChildren<DialogP
       animationInTiming={FADE_MS}
       backdropTransitionInTiming={FADE_MS}
       statusBarTranslucent
-      onBackdropPress={onDismiss}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          importantForAccessibility="no"
+          tabIndex={-1}
+          style={styles.backdrop}
+          onPress={onDismiss}
+        />
+      }
+      onModalShow={() => onShown?.()}
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >
@@ -105,6 +119,7 @@ const Panel = styled(Card)<{ $topMargin: number }>`
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   container: {
     flex: 1,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { GrowingButton } from './Button';
+import { Button } from './Button';
 import { EvenRow } from './EvenRow';
 
 interface PillGroupProps<Value> {
@@ -44,6 +44,6 @@ export function PillGroup<Value extends string | number>({
   );
 }
 
-const Pill = styled(GrowingButton)`
+const Pill = styled(Button)`
   padding: 4px;
 `;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { CARD_GAP, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
 import { IconButton } from './Button';
-import { FlexColumn, Row } from './layout';
+import { Row } from './layout';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
@@ -27,14 +27,12 @@ export function ScreenHeader({ title, accessory, sideWidth = MIN_TOUCH_SIZE }: S
 
   return (
     <HeaderBar>
-      <Side $minWidth={sideWidth}>
+      <LeadingSide $width={sideWidth}>
         <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
-      </Side>
-      <FlexColumn>
-        <Text variant="heading" role="heading" align="center">
-          {title}
-        </Text>
-      </FlexColumn>
+      </LeadingSide>
+      <Title variant="heading" role="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Title>
       <TrailingSide $minWidth={sideWidth}>{accessory}</TrailingSide>
     </HeaderBar>
   );
@@ -45,10 +43,18 @@ export const HeaderBar = styled(Row)`
   padding: ${CARD_GAP}px ${SCREEN_MARGIN}px;
 `;
 
-const Side = styled.View<{ $minWidth: number }>`
-  min-width: ${({ $minWidth }) => $minWidth}px;
+const Title = styled(Text)`
+  flex-grow: 1;
 `;
 
-const TrailingSide = styled(Side)`
+/** Gives its spare width to a long title before the title shrinks. */
+const LeadingSide = styled.View<{ $width: number }>`
+  flex-shrink: 1000;
+  width: ${({ $width }) => $width}px;
+  min-width: ${MIN_TOUCH_SIZE}px;
+`;
+
+const TrailingSide = styled.View<{ $minWidth: number }>`
   align-items: flex-end;
+  min-width: ${({ $minWidth }) => $minWidth}px;
 `;

@@ -10,8 +10,8 @@ import {
 } from '../../theme/typography';
 
 export const MAX_TEXT_SCALE = 2;
-/** Numbers are already large, and many sit inside a dial of a fixed size. */
-const MAX_NUMBER_SCALE = 1.3;
+/** For numbers and axis labels, which share a fixed width with an instrument. */
+export const MAX_NUMBER_SCALE = 1.3;
 const WORD_JOINER = '\u2060';
 
 interface CommonProps extends TextProps {
@@ -57,7 +57,7 @@ export function NumberText({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_NUMBER_SCALE}
+      maxFontSizeMultiplier={size === 'hero' ? 1 : MAX_NUMBER_SCALE}
       style={[getNumberStyle(size), { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -73,6 +73,6 @@ export function SpiritLevel({ reading }: { reading: Reading | undefined }) {
 
 const RingLabel = styled(Text)`
   position: absolute;
-  top: ${RADIUS + 3}px;
-  left: ${RADIUS + RING_RADIUS + 4}px;
+  top: 51%;
+  left: ${52 + (50 * RING_RADIUS) / RADIUS}%;
 `;

@@ -8,7 +8,7 @@ import { getChannelColor } from '../../theme/statusColors';
 import type { SensorId } from '../../types/sensors';
 import { Column, FlexColumn, SpreadRow } from '../common/layout';
 import { Quantity } from '../common/Quantity';
-import { Text } from '../common/Text';
+import { MAX_NUMBER_SCALE, Text } from '../common/Text';
 import { AxisLabel, HorizontalAxis } from './axes';
 import { DISPLAY_RULES } from './displayRules';
 import { TracePlot } from './TracePlot';
@@ -38,7 +38,8 @@ export function Waveform({ sensorId, readingWindow, endLabel }: WaveformProps) {
   const { unit, unitFactor, formatValue } = useValueFormat(sensorId);
   const { width, handleLayout } = useLayoutWidth();
   const { channels, display } = SENSORS[sensorId];
-  const axisWidth = (AXIS_WIDTHS[sensorId] ?? DEFAULT_AXIS_WIDTH) * useWindowDimensions().fontScale;
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_NUMBER_SCALE);
+  const axisWidth = (AXIS_WIDTHS[sensorId] ?? DEFAULT_AXIS_WIDTH) * labelScale;
   const isStacked = channels.length > 1;
   const plot = {
     width: width - axisWidth,

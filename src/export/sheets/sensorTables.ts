@@ -1,8 +1,7 @@
 import type { Timing } from '../../analysis/timing';
 import { isFlaggedConstant } from '../../grading/reasons';
-import { formatAchievedRate, formatDropout, formatMeanAccuracy } from '../../i18n/figures';
+import { roundAchievedRateHz, roundDropoutPct, roundMeanAccuracyM } from '../../i18n/figures';
 import type { Locale } from '../../i18n/locale';
-import type { NumberFormatter } from '../../i18n/numbers';
 import { describeResult, type ReasonText } from '../../i18n/reasonText';
 import { joinDetails } from '../../i18n/sessionText';
 import { isMotionSensor, isPolledSensor, SENSORS } from '../../sensors/catalog';
@@ -26,26 +25,14 @@ export const GRADE_STYLES: Record<Grade, CellStyle> = {
 };
 
 const FLOAT_DIGIT_COUNT = 6;
-const UNGROUPED_NUMBERS: NumberFormatter = {
-  formatNumber: (value, fractionDigits) => value.toFixed(fractionDigits),
-  formatFixed: (value, fractionDigits) => value.toFixed(fractionDigits),
-};
 
 /** The cell holds the figure that the app shows. A number format would show 24.999 Hz as 25.0. */
 function defineGradedField(
   id: SensorField['id'],
   unit: string,
-  formatFigure: (result: SensorResult, locale: Locale) => string,
+  roundFigure: (result: SensorResult) => number | null,
 ): SensorField {
-  return {
-    id,
-    unit,
-    style: 'decimal',
-    getValue(report, locale) {
-      const figure = Number(formatFigure(report, { ...locale, ...UNGROUPED_NUMBERS }));
-      return Number.isFinite(figure) ? figure : null;
-    },
-  };
+  return { id, unit, style: 'decimal', getValue: roundFigure };
 }
 
 function defineReasonField(id: keyof ReasonText, columnSpan: number): SensorField {
@@ -107,15 +94,15 @@ const GRADE_FIELDS: readonly SensorField[] = [
     style: 'decimal',
     getValue: ({ requirement }) => requirement.minRateHz,
   },
-  defineGradedField('measuredRate', 'Hz', formatAchievedRate),
-  defineGradedField('dropout', '%', formatDropout),
+  defineGradedField('measuredRate', 'Hz', roundAchievedRateHz),
+  defineGradedField('dropout', '%', roundDropoutPct),
   {
     id: 'accuracyLimit',
     unit: 'm',
     style: 'decimal',
     getValue: ({ requirement }) => requirement.maxAccuracyM,
   },
-  defineGradedField('meanAccuracy', 'm', formatMeanAccuracy),
+  defineGradedField('meanAccuracy', 'm', roundMeanAccuracyM),
   { id: 'samples', style: 'integer', getValue: ({ samples }) => samples },
 ];
 

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -6,14 +5,15 @@ import { Dot } from '../../components/common/Badge';
 import { GrowingButton } from '../../components/common/Button';
 import { Column, Row, WrappingRow } from '../../components/common/layout';
 import { NumberText, Text } from '../../components/common/Text';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { joinDetails } from '../../i18n/sessionText';
 import { formatDuration } from '../../i18n/time';
 import type { Recorder } from '../../recording/Recorder';
-import { useServices } from '../../store/contexts';
 import { CARD_GAP, SCREEN_MARGIN } from '../../theme/tokens';
 
-/** Pause turns into Resume, so the second tap of a double tap would undo the first. */
-const DOUBLE_TAP_MS = 400;
+const PAUSE_WIDTH = 104;
+const STOP_WIDTH = 80;
+const BUTTON_GAP = 8;
 
 const PHASE_INDICATORS = {
   running: { labelKey: 'run.measuring', color: 'danger' },
@@ -29,8 +29,7 @@ export function RunControls({
   phase: keyof typeof PHASE_INDICATORS;
 }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const lastToggleMs = useRef(-Infinity);
+  const runUnlessDoubleTap = useDoubleTapGuard({ isMountedByTap: false });
   const time = useStore(recorder.state, state =>
     formatDuration(state.record?.session.activeMs ?? 0),
   );
@@ -38,11 +37,6 @@ export function RunControls({
   const isPaused = phase === 'paused';
 
   function togglePause(): void {
-    const nowMs = clock.getMonotonicMs();
-    if (nowMs - lastToggleMs.current < DOUBLE_TAP_MS) {
-      return;
-    }
-    lastToggleMs.current = nowMs;
     if (isPaused) {
       recorder.resumeRun();
     } else {
@@ -65,15 +59,15 @@ export function RunControls({
         </Row>
         <NumberText size="title">{time}</NumberText>
       </ElapsedTime>
-      <Buttons $gap={8}>
+      <Buttons $gap={BUTTON_GAP}>
         <ControlButton
           isCompact
           variant={isPaused ? 'primary' : 'secondary'}
           icon={isPaused ? 'play' : 'pause'}
           label={t(isPaused ? 'run.resume' : 'run.pause')}
           disabled={phase === 'saving'}
-          onPress={togglePause}
-          $minWidth={104}
+          onPress={() => runUnlessDoubleTap(togglePause)}
+          $minWidth={PAUSE_WIDTH}
         />
         <ControlButton
           isCompact
@@ -82,7 +76,7 @@ export function RunControls({
           label={t('run.stop')}
           disabled={phase === 'saving'}
           onPress={() => recorder.stopRun()}
-          $minWidth={80}
+          $minWidth={STOP_WIDTH}
         />
       </Buttons>
     </Container>
@@ -97,8 +91,10 @@ const ElapsedTime = styled(Column)`
   flex-grow: 1;
 `;
 
+// Without a basis, Yoga measures a row of growing children at full width and always wraps it.
 const Buttons = styled(Row)`
   flex-grow: 1;
+  flex-basis: ${PAUSE_WIDTH + BUTTON_GAP + STOP_WIDTH}px;
 `;
 
 const ControlButton = styled(GrowingButton)<{ $minWidth: number }>`

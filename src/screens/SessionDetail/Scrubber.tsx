@@ -54,10 +54,12 @@ export function Scrubber({ result, segments, playback }: ScrubberProps) {
     seekTo((nativeEvent.pageX - trackPageX.current) / pointsPerMs);
   }
 
-  function startDrag(event: GestureResponderEvent): void {
+  /** Returns true, which keeps Android's scroll view from taking over the drag. */
+  function startDrag(event: GestureResponderEvent): boolean {
     // On Android, locationX is relative to another view once the finger leaves the track.
     trackPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
     seekToTouch(event);
+    return true;
   }
 
   function stepPosition({ nativeEvent }: AccessibilityActionEvent): void {
@@ -67,10 +69,13 @@ export function Scrubber({ result, segments, playback }: ScrubberProps) {
   return (
     <Track
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('replay.position')}
       aria-valuetext={formatDuration(positionMs)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={[
+        { name: 'increment', label: t('replay.forward') },
+        { name: 'decrement', label: t('replay.backward') },
+      ]}
       onAccessibilityAction={stepPosition}
       onLayout={handleLayout}
       onStartShouldSetResponder={() => true}

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Banner } from '../../components/common/Banner';
 import { GrowingButton } from '../../components/common/Button';
@@ -26,6 +27,7 @@ export function TextEditorDialog({ session, field, onClose }: TextEditorDialogPr
   const { colors, isDark } = useTheme();
   const { fontFamily } = getTextStyle('body', useSetting('language'));
   const update = useUpdateSessionText(session.id, field);
+  const textInput = useRef<TextInput>(null);
   const [input, setInput] = useState(session[field]);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -34,6 +36,11 @@ export function TextEditorDialog({ session, field, onClose }: TextEditorDialogPr
   const shownError = error === 'empty' && !hasSubmitted ? null : error;
   const errorMessage = shownError && t(`editor.${shownError}`, { max });
   useAnnouncement(errorMessage);
+
+  /** With `autoFocus`, Android focuses before the dialog's window does, and shows no keyboard. */
+  function focusInput(): void {
+    textInput.current?.focus();
+  }
 
   function saveText(): void {
     setHasSubmitted(true);
@@ -51,16 +58,16 @@ export function TextEditorDialog({ session, field, onClose }: TextEditorDialogPr
   }
 
   return (
-    <Dialog title={t(`editor.${field}.title`)} onDismiss={requestClose}>
+    <Dialog title={t(`editor.${field}.title`)} onDismiss={requestClose} onShown={focusInput}>
       <Column $gap={6}>
         {/* Neither `value` nor `maxLength` is set: both can cut text during IME composition. */}
         <Input
+          ref={textInput}
           aria-label={t(`editor.${field}.field`)}
           defaultValue={session[field]}
           onChangeText={setInput}
           onSubmitEditing={field === 'label' ? saveText : undefined}
           multiline={field === 'note'}
-          autoFocus
           placeholder={t(`editor.${field}.placeholder`)}
           placeholderTextColor={colors.mutedText}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Badge } from '../../components/common/Badge';
 import { TouchableCard } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
-import { FlexColumn, Row, WrappingRow } from '../../components/common/layout';
+import { SpreadRow, WrappingRow } from '../../components/common/layout';
 import { ListRow } from '../../components/common/ListRow';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
@@ -65,38 +65,45 @@ export const SessionRow = memo(function SessionRowContent({
       overshootRight={false}
       containerStyle={styles.swipeable}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
     >
-      <TouchableCard
-        aria-label={joinDetails(title, subtitle, verdict, ...badges.map(({ label }) => label))}
-        accessibilityActions={[{ name: 'delete', label: t('session.deleteAction') }]}
-        onAccessibilityAction={requestDeletion}
-        disabled={isSwiped}
-        onPress={() => onOpen(session)}
-      >
-        <ListRow icon={SITUATION_ICONS[session.situationId]}>
-          <Row $gap={8}>
-            <FlexColumn>
+      <CardBacking>
+        <TouchableCard
+          aria-label={joinDetails(title, subtitle, verdict, ...badges.map(({ label }) => label))}
+          accessibilityActions={[{ name: 'delete', label: t('session.deleteAction') }]}
+          onAccessibilityAction={requestDeletion}
+          disabled={isSwiped}
+          onPress={() => onOpen(session)}
+        >
+          <ListRow icon={SITUATION_ICONS[session.situationId]}>
+            <SpreadRow $gap={4}>
               <Text variant="heading" numberOfLines={2}>
                 {title}
               </Text>
-            </FlexColumn>
-            <Badge label={verdict} color={VERDICT_COLORS[session.verdict]} />
-          </Row>
-          <Text variant="caption" color="mutedText">
-            {subtitle}
-          </Text>
-        </ListRow>
-        <WrappingRow $gap={6}>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </WrappingRow>
-      </TouchableCard>
+
+              <Badge label={verdict} color={VERDICT_COLORS[session.verdict]} />
+            </SpreadRow>
+            <Text variant="caption" color="mutedText">
+              {subtitle}
+            </Text>
+          </ListRow>
+          <WrappingRow $gap={6}>
+            {badges.map(badge => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </WrappingRow>
+        </TouchableCard>
+      </CardBacking>
     </Swipeable>
   );
 });
+
+/** Hides the delete action, which would show through the dimmed card during a press. */
+const CardBacking = styled.View`
+  border-radius: ${RADII.card}px;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
 
 const DeleteAction = styled(Touchable)`
   align-items: center;
