@@ -17,6 +17,8 @@ export type Reason =
 
 /** The share of the dropout that the wait for the first fix must explain to be named as its cause. */
 const MIN_LATE_FIX_SHARE = 0.5;
+/** A coarse sensor at rest can repeat a value a few times. */
+const MIN_CONSTANT_SAMPLE_COUNT = 10;
 
 function hasLateFirstFix(result: SensorResult, activeMs: number): boolean {
   const delayMs = result.firstSampleDelayMs ?? 0;
@@ -27,9 +29,6 @@ function hasLateFirstFix(result: SensorResult, activeMs: number): boolean {
 }
 
 function listDeliveryReasons(result: SensorResult): Reason[] {
-  if (result.samples === 0) {
-    return ['no_samples'];
-  }
   const reasons: Reason[] = [];
   if (result.achievedHz < GRADE_THRESHOLDS.A.minRateRatio * result.requirement.minRateHz) {
     reasons.push('low_rate');
@@ -48,19 +47,29 @@ export function findAccuracyReason(result: SensorResult): AccuracyReason | null 
   return meanAccuracy === null ? 'unknown_accuracy' : 'poor_accuracy';
 }
 
+/** A cause of missed samples that lies outside the sensor's own performance. */
+export function findDropoutCause(result: SensorResult, activeMs: number): Reason | null {
+  if (result.status !== 'available' || listDeliveryReasons(result).length === 0) {
+    return null;
+  }
+  if (result.fault) {
+    return `fault_${result.fault}`;
+  }
+  return hasLateFirstFix(result, activeMs) ? 'late_first_fix' : null;
+}
+
 /** Returns why the grade is below A, the main reason first. `activeMs` is the session's. */
 export function listReasons(result: SensorResult, activeMs: number): Reason[] {
   if (result.status !== 'available') {
     return [result.status];
   }
-  const reasons = listDeliveryReasons(result);
-  if (reasons.length > 0 && result.fault) {
-    reasons.push(`fault_${result.fault}`);
-  } else if (reasons.length > 0 && hasLateFirstFix(result, activeMs)) {
-    reasons.push('late_first_fix');
+  const dropoutCause = findDropoutCause(result, activeMs);
+  if (result.samples === 0) {
+    return [dropoutCause ?? 'no_samples'];
   }
-  const accuracyReason = findAccuracyReason(result);
-  return accuracyReason ? [...reasons, accuracyReason] : reasons;
+  return [...listDeliveryReasons(result), dropoutCause, findAccuracyReason(result)].filter(
+    reason => reason !== null,
+  );
 }
 
 /** The result with the lowest grade below A, a mandatory one before an optional one. */
@@ -73,6 +82,12 @@ export function findLimitingResult(results: readonly SensorResult[]): SensorResu
 }
 
 /** A motion sensor that repeats one value can earn an A, but it does not measure. */
-export function isFlaggedConstant(result: SensorResult): boolean {
-  return result.isConstant && isMotionSensor(result.sensorId);
+export function isFlaggedConstant(
+  result: Pick<SensorResult, 'sensorId' | 'samples' | 'isConstant'>,
+): boolean {
+  return (
+    result.isConstant &&
+    result.samples >= MIN_CONSTANT_SAMPLE_COUNT &&
+    isMotionSensor(result.sensorId)
+  );
 }

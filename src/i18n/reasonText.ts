@@ -1,6 +1,7 @@
 import { GRADE_THRESHOLDS } from '../grading/grade';
 import {
   findAccuracyReason,
+  findDropoutCause,
   findLimitingResult,
   isFlaggedConstant,
   listReasons,
@@ -114,23 +115,21 @@ export function describeLimits({ session, results }: SessionRecord, locale: Loca
   const { t } = locale;
   const lines = new Set<string>();
 
-  function addLine(result: SensorResult, reason: string): void {
-    lines.add(t('scoreCard.sensorReason', { sensor: t(`sensors.${result.sensorId}`), reason }));
+  function addLine(result: SensorResult, reason: Reason | null | undefined): void {
+    if (reason) {
+      const { cause } = describeReason(reason, result, locale);
+      lines.add(
+        t('scoreCard.sensorReason', { sensor: t(`sensors.${result.sensorId}`), reason: cause }),
+      );
+    }
   }
 
   const limitingResult = findLimitingResult(results);
-  const [mainReason] = limitingResult
-    ? describeResult(limitingResult, session.activeMs, locale)
-    : [];
-  if (limitingResult && mainReason) {
-    addLine(limitingResult, mainReason.cause);
+  if (limitingResult) {
+    addLine(limitingResult, listReasons(limitingResult, session.activeMs)[0]);
+    addLine(limitingResult, findDropoutCause(limitingResult, session.activeMs));
   }
-  for (const result of results) {
-    const accuracyReason = findAccuracyReason(result);
-    if (accuracyReason) {
-      addLine(result, describeReason(accuracyReason, result, locale).cause);
-    }
-  }
+  results.forEach(result => addLine(result, findAccuracyReason(result)));
   const constantWarning = describeConstantSensors(results, locale);
   return constantWarning === null ? [...lines] : [...lines, constantWarning];
 }

@@ -51,6 +51,12 @@ describe('listReasons', () => {
     },
   );
 
+  it('names only the fault of a sensor without samples', () => {
+    expect(listReasonsFor({ samples: 0, achievedHz: 0, fault: 'uncalibrated' })).toEqual([
+      'fault_uncalibrated',
+    ]);
+  });
+
   it.each([
     [6000, ['high_dropout', 'late_first_fix']],
     [5999, ['high_dropout']],
@@ -87,4 +93,11 @@ it.each([
   ['proximity', true, false],
 ])('for %s with isConstant %s, isFlaggedConstant is %s', (sensorId, isConstant, expected) => {
   expect(isFlaggedConstant(buildResult({ sensorId, isConstant }))).toBe(expected);
+});
+
+it.each([
+  [9, false],
+  [10, true],
+])('for %i equal samples, isFlaggedConstant is %s', (samples, expected) => {
+  expect(isFlaggedConstant({ sensorId: 'gyro', samples, isConstant: true })).toBe(expected);
 });

@@ -200,6 +200,16 @@ describe('describeLimits', () => {
     ]);
   });
 
+  it('names the setting that caused the limiting dropout', () => {
+    const record = buildRecord({
+      results: [{ sensorId: 'speed', grade: 'C', dropoutPct: 40, fault: 'disabled' }],
+    });
+
+    expect(describeLimits(record, locale)).toContain(
+      'Speed: The service was switched off while measuring.',
+    );
+  });
+
   it('names a constant motion sensor despite its grade A', () => {
     const record = buildRecord({ results: [{ sensorId: 'gyro', grade: 'A', isConstant: true }] });
 

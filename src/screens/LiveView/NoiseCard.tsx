@@ -8,19 +8,21 @@ import { StatRow } from '../../components/common/StatRow';
 import { Text } from '../../components/common/Text';
 import { DISPLAY_RULES } from '../../components/displays/displayRules';
 import { useValueFormat } from '../../components/displays/useValueFormat';
+import { isFlaggedConstant } from '../../grading/reasons';
 import { useLocale } from '../../hooks/useLocale';
 import { FIGURE_INTERVAL_MS, usePeriodicRender } from '../../hooks/usePeriodicRender';
 import { NO_VALUE, roundAgainstMaxima } from '../../i18n/numbers';
-import { isMotionSensor, SENSORS } from '../../sensors/catalog';
+import { SENSORS } from '../../sensors/catalog';
 import type { LiveMonitor } from '../../sensors/LiveMonitor';
 import { haveEqualValues } from '../../sensors/readings';
 import { getChannelColor } from '../../theme/statusColors';
 import type { Reading, SensorId } from '../../types/sensors';
 
+/** Fewer samples give too rough a standard deviation to compare with a limit. */
+const MIN_JUDGED_SAMPLE_COUNT = 8;
+
 function hasConstantValues([first, ...others]: readonly Reading[]): boolean {
-  return (
-    first !== undefined && others.length > 0 && others.every(other => haveEqualValues(first, other))
-  );
+  return first !== undefined && others.every(other => haveEqualValues(first, other));
 }
 
 export function NoiseCard({ monitor, sensorId }: { monitor: LiveMonitor; sensorId: SensorId }) {
@@ -36,19 +38,25 @@ export function NoiseCard({ monitor, sensorId }: { monitor: LiveMonitor; sensorI
   const isWithinLimit = rows.every(
     ({ noise }) => noise && noise.standardDeviation <= (limit ?? Infinity),
   );
-  const isConstant = hasConstantValues(readings);
+  const isConstant = isFlaggedConstant({
+    sensorId,
+    samples: readings.length,
+    isConstant: hasConstantValues(readings),
+  });
 
   function formatNoise(standardDeviation: number): string {
     const digits = DISPLAY_RULES[sensorId].fractionDigits + 1;
     return formatFixed(roundAgainstMaxima(standardDeviation, digits, [limit ?? Infinity]), digits);
   }
 
-  const limitBadge = limit !== undefined && readings.length > 1 && !isConstant && (
-    <Badge
-      label={t(isWithinLimit ? 'noise.withinLimit' : 'noise.aboveLimit')}
-      color={isWithinLimit ? 'accent' : 'warning'}
-    />
-  );
+  const limitBadge = limit !== undefined &&
+    readings.length >= MIN_JUDGED_SAMPLE_COUNT &&
+    !isConstant && (
+      <Badge
+        label={t(isWithinLimit ? 'noise.withinLimit' : 'noise.aboveLimit')}
+        color={isWithinLimit ? 'accent' : 'warning'}
+      />
+    );
 
   return (
     <TitledCard title={t('noise.title')} accessory={limitBadge}>
@@ -78,9 +86,7 @@ export function NoiseCard({ monitor, sensorId }: { monitor: LiveMonitor; sensorI
           </Row>
         ))}
       </Column>
-      {isConstant && isMotionSensor(sensorId) && (
-        <Banner tone="warning" message={t('reasons.constant')} />
-      )}
+      {isConstant && <Banner tone="warning" message={t('reasons.constant')} />}
       {limit !== undefined && (
         <Banner message={t('noise.reference', { value: formatNumber(limit), unit })} />
       )}
