@@ -1,9 +1,8 @@
 import 'i18next';
 import type en from './locales/en.json';
-import type enWorkbook from './locales/workbook/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en & { workbook: typeof enWorkbook } };
+    resources: { translation: typeof en };
   }
 }

@@ -5,18 +5,14 @@ import { type Language, LANGUAGES } from '../types/settings';
 import en from './locales/en.json';
 import ja from './locales/ja.json';
 import ko from './locales/ko.json';
-import enWorkbook from './locales/workbook/en.json';
-import jaWorkbook from './locales/workbook/ja.json';
-import koWorkbook from './locales/workbook/ko.json';
-import zhWorkbook from './locales/workbook/zh.json';
 import zh from './locales/zh.json';
 import { createNumberFormatter, type NumberFormatter } from './numbers';
 
 const RESOURCES = {
-  ko: { translation: { ...ko, workbook: koWorkbook } },
-  en: { translation: { ...en, workbook: enWorkbook } },
-  zh: { translation: { ...zh, workbook: zhWorkbook } },
-  ja: { translation: { ...ja, workbook: jaWorkbook } },
+  ko: { translation: ko },
+  en: { translation: en },
+  zh: { translation: zh },
+  ja: { translation: ja },
 };
 const DEFAULT_LANGUAGE: Language = 'en';
 

@@ -1,11 +1,11 @@
 import type { Locale } from '../../i18n/locale';
-import type workbookText from '../../i18n/locales/workbook/en.json';
+import type en from '../../i18n/locales/en.json';
 import type { Session } from '../../types/sessions';
 import type { CellStyle } from '../xlsx/styles';
 
 /** A labelled value or a table column of Summary. Readme explains it from the same definition. */
 export interface Field<Item> {
-  id: keyof typeof workbookText.fields;
+  id: keyof typeof en.workbook.fields;
   unit?: string;
   /** Defaults to text. */
   style?: CellStyle;
@@ -17,7 +17,7 @@ export interface Field<Item> {
 }
 
 export interface FieldGroup<Item> {
-  id: keyof typeof workbookText.groups;
+  id: keyof typeof en.workbook.groups;
   fields: readonly Field<Item>[];
 }
 
