@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useServices } from '../store/contexts';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /**
  * Protects a button that appears under the finger from the second tap of a double tap.

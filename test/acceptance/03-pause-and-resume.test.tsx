@@ -5,7 +5,7 @@ import { launchApp, startRun, stopRun } from '../support/testApp';
 
 it('measures 60 s with one pause after 30 s, a pause of 20 s and 30 s more', async () => {
   const device = await launchApp({ store: await openTestStore() });
-  await startRun('Work at height');
+  await startRun(device, 'Work at height');
 
   await device.advanceTime(30_000);
   await pressButton('Pause');

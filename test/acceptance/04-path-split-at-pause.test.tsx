@@ -14,7 +14,7 @@ function computeDistanceM(from, to) {
 
 async function walkWithPause() {
   const device = await launchApp({ store: await openTestStore() });
-  await startRun('Coastal walking');
+  await startRun(device, 'Coastal walking');
   await device.advanceTime(5000);
   await pressButton('Pause');
   await device.advanceTime(TIME_TO_WALK_50_M_MS);

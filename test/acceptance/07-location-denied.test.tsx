@@ -8,7 +8,7 @@ it('grades the location sensors F and gives Not capable for Coastal walking', as
     simulation: { grantedPermissionIds: ['phoneState'], permissionAnswer: 'refuse' },
   });
 
-  await startRun('Coastal walking');
+  await startRun(device, 'Coastal walking');
   await device.advanceTime(12_000);
   await stopRun(device);
 

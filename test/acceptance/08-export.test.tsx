@@ -10,7 +10,7 @@ let workbook;
 
 beforeEach(async () => {
   device = await launchApp({ store: await openTestStore() });
-  await startRun('Work at height');
+  await startRun(device, 'Work at height');
   await device.advanceTime(2000);
   await stopRun(device);
   await pressButton('Export xlsx');

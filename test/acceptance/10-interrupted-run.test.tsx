@@ -8,7 +8,7 @@ import { launchApp, startRun } from '../support/testApp';
 async function relaunchAfterForceQuit() {
   const database = await openTestDatabase();
   const device = await launchApp({ store: await openSqlSessionStore(database) });
-  await startRun('Work at height');
+  await startRun(device, 'Work at height');
   await device.advanceTime(12_500);
 
   // Unmounting stops and saves the run, whereas a killed process writes nothing more.

@@ -6,7 +6,7 @@ it('draws the path with the offline note in airplane mode', async () => {
   const device = await launchApp({ simulation: { isAirplaneModeOn: true } });
   device.tileMap.setCondition('offline');
 
-  await startRun('Coastal walking');
+  await startRun(device, 'Coastal walking');
   await device.advanceTime(10_000);
 
   const [points] = parseSubpaths(screen.getByTestId('grid-polyline').props.d);

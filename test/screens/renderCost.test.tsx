@@ -9,7 +9,7 @@ const STEP_MS = 10;
 
 describe.each([
   ['Live view', () => openLiveView('Acceleration')],
-  ['Run', () => startRun('Work at height')],
+  ['Run', device => startRun(device, 'Work at height')],
 ])('%s', (_screenName, openScreen) => {
   async function countCommitsInOneSecond(maxRateHz) {
     const device = createTestDevice({
@@ -19,7 +19,7 @@ describe.each([
     await renderApp(device, {
       wrapper: props => <Profiler id="app" onRender={onRender} {...props} />,
     });
-    await openScreen();
+    await openScreen(device);
     await device.advanceTime(1000);
     onRender.mockClear();
     for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += STEP_MS) {
@@ -41,7 +41,7 @@ describe.each([
 
   it('redraws the waveform without rendering the rest of the screen', async () => {
     const device = await launchApp();
-    await openScreen();
+    await openScreen(device);
     await device.advanceTime(3000);
     const pathBefore = screen.getByTestId('trace-x').props.d;
     const otherElements = [

@@ -47,6 +47,18 @@ describe('warm-up', () => {
     expect(getImage('Waiting for a position')).toBeOnTheScreen();
   });
 
+  it.each(['Cancel', 'Start now'])(
+    'ignores %s as the second tap on Start run',
+    async buttonName => {
+      await launchApp({ simulation: { hasNoGpsFix: true } });
+      await startWarmUp('Cycling');
+
+      await pressButton(buttonName);
+
+      expect(getHeading('Waiting for GPS')).toBeOnTheScreen();
+    },
+  );
+
   it.each(['Cancel', 'Back'])('leaves no session and no active stream on %s', async buttonName => {
     const { store, phone } = await launchWarmUp('Cycling', { hasNoGpsFix: true });
 

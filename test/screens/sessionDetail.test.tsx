@@ -22,7 +22,7 @@ function buildRamp(startMs, endMs, segmentIndex = 0) {
 }
 
 function getScrubber() {
-  return screen.getByRole('slider', { name: 'Replay position' });
+  return screen.getByRole('adjustable', { name: 'Replay position' });
 }
 
 async function seekToPercent(percent) {

@@ -23,7 +23,7 @@ function getRequirementRow(sensorName) {
 async function launchAfterRefusal() {
   const device = await launchSituation('Cycling', REFUSING_USER);
   await pressButton('Start run');
-  await pressButton('Cancel');
+  await pressButton('Back');
   return device;
 }
 
@@ -84,7 +84,7 @@ describe('pre-check', () => {
     await launchSituation('Cycling', { grantedPermissionIds: [] });
 
     expect(getRequirementRow('Position')).toHaveTextContent(/Permission needed/);
-    expect(screen.getByText(/asked for access when you start: Precise location/)).toBeOnTheScreen();
+    expect(screen.getByText(/requested when you start: Precise location/)).toBeOnTheScreen();
   });
 
   it('says when location services are off', async () => {
@@ -92,6 +92,15 @@ describe('pre-check', () => {
 
     expect(getRequirementRow('Position')).toHaveTextContent(/Service off/);
     expect(screen.getByText('Location services are off.')).toBeOnTheScreen();
+  });
+
+  it('checks a service again on request', async () => {
+    const { phone } = await launchSituation('Cycling', { isLocationOff: true });
+    phone.updateSettings({ isLocationOff: false });
+
+    await pressButton('Check again');
+
+    expect(getRequirementRow('Position')).not.toHaveTextContent(/Service off/);
   });
 
   it('warns of Not capable for a missing mandatory sensor, and keeps Start enabled', async () => {

@@ -80,7 +80,7 @@ export function performAccessibilityAction(element, actionName: string) {
 
 /** Jest has no layout for the pan gesture to measure. test/browser performs the real swipe. */
 export function swipeRowOpen(name: Name) {
-  return runAndSettle(() => fireEvent(getButton(name), 'swipeableOpenStartDrag', 'left'));
+  return runAndSettle(() => fireEvent(getButton(name), 'swipeableWillOpen', 'left'));
 }
 
 /** Makes the next call of `methodName` wait. The returned function lets it continue. */

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { DOUBLE_TAP_MS } from '../../src/hooks/useDoubleTapGuard';
 import { DELIVERY_DELAY_MS } from '../../src/recording/Recorder';
 import type { Reading } from '../../src/types/sensors';
 import type { SessionRecord } from '../../src/types/sessions';
@@ -48,8 +49,9 @@ export async function startWarmUp(situationName: string) {
 }
 
 /** From Home. Skips the warm-up, so that measured time equals the time that a test advances. */
-export async function startRun(situationName: string) {
+export async function startRun(device: TestDevice, situationName: string) {
   await startWarmUp(situationName);
+  device.clock.stallThread(DOUBLE_TAP_MS);
   await pressButton('Start now');
 }
 
@@ -76,7 +78,7 @@ export function returnHome() {
 
 export async function launchRun(situationName: string, simulation?: LaunchOptions['simulation']) {
   const device = await launchApp({ simulation });
-  await startRun(situationName);
+  await startRun(device, situationName);
   return device;
 }
 

@@ -29,7 +29,7 @@ export function LiveViewScreen({ route }: ScreenProps<'LiveView'>) {
     return <LiveSensor sensorId={sensorId} streamInfos={streamInfos} />;
   }
 
-  const retryAction = { label: t('actions.retry'), onPress: () => refetch() };
+  const checkAction = { label: t('actions.checkAgain'), onPress: () => refetch() };
   return (
     <Screen
       header={<ScreenHeader title={title} accessory={<Badge label={t('liveView.status.off')} />} />}
@@ -37,7 +37,7 @@ export function LiveViewScreen({ route }: ScreenProps<'LiveView'>) {
       <UnavailableSensor
         sensorId={sensorId}
         status={status}
-        action={status === 'permission_needed' ? settingsAction : retryAction}
+        action={status === 'permission_needed' ? settingsAction : checkAction}
       />
     </Screen>
   );

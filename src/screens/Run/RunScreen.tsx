@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button, GrowingButton } from '../../components/common/Button';
+import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/Dialog';
-import { WrappingRow } from '../../components/common/layout';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ErrorView } from '../../components/common/StatusView';
@@ -16,6 +15,7 @@ import { RunBanners } from './RunBanners';
 import { RunControls } from './RunControls';
 import { useRecorder } from './useRecorder';
 import { useRunExit } from './useRunExit';
+import { WarmUpActions } from './WarmUpActions';
 import { WarmUpView } from './WarmUpView';
 
 export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
@@ -34,18 +34,8 @@ export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
   }
 
   if (phase === 'idle' || phase === 'warming_up' || phase === 'cancelled') {
-    const footer = (
-      <WrappingRow $gap={8}>
-        <GrowingButton
-          variant="secondary"
-          label={t('actions.cancel')}
-          onPress={() => recorder.stopRun()}
-        />
-        <GrowingButton label={t('warmUp.startNow')} onPress={() => recorder.startMeasuring()} />
-      </WrappingRow>
-    );
     return (
-      <Screen header={titleBar} footer={footer}>
+      <Screen header={titleBar} footer={<WarmUpActions recorder={recorder} />}>
         <WarmUpView recorder={recorder} sensorIds={sensorIds} streamInfos={streamInfos} />
       </Screen>
     );

@@ -44,7 +44,13 @@ export function SituationDetailScreen({ navigation, route }: ScreenProps<'Situat
       {preCheck.isError && (
         <RetryBanner message={t('availability.checkFailed')} onRetry={preCheck.refetch} />
       )}
-      {preCheck.data && <PreCheckBanners requirements={requirements} streamInfos={preCheck.data} />}
+      {preCheck.data && (
+        <PreCheckBanners
+          requirements={requirements}
+          streamInfos={preCheck.data}
+          onCheckAgain={() => preCheck.refetch()}
+        />
+      )}
       <RequirementCard
         title={t('situationDetail.mandatory')}
         requirements={requirements.filter(({ mandatory }) => mandatory)}
