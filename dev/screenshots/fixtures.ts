@@ -23,14 +23,12 @@ export const test = baseTest.extend<Fixtures>({
   launchApp: async ({ page }, provideFixture, { project }) => {
     const { language, textScalePct } = parseVariant(project.name);
     const texts = getLocale(language).i18n.getResourceBundle(language, 'translation');
-    await provideFixture(async settings => {
-      const app = await openApp(page, { ...settings, languageCodes: [language] }, texts);
-      // A browser has no system text size. Icons are hidden from screen readers and do not scale.
-      await page.addStyleTag({
-        content: `[dir="auto"]:not([aria-hidden]) { zoom: ${textScalePct}% }`,
-      });
-      return app;
-    });
+    // A browser has no system text size. Icons are hidden from screen readers and do not scale.
+    const content = `[dir="auto"]:not([aria-hidden]) { zoom: ${textScalePct}% }`;
+    page.on('domcontentloaded', () => page.addStyleTag({ content }));
+    await provideFixture(settings =>
+      openApp(page, { ...settings, languageCodes: [language] }, texts),
+    );
   },
 
   openHome: async ({ launchApp }, provideFixture) => {

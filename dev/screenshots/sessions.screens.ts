@@ -116,3 +116,12 @@ test('settings', async ({ openHome, captureScreen, captureViewport }) => {
     .click();
   await captureViewport('settings-deleted-all');
 });
+
+test('note above the keyboard', async ({ page, openHome, captureViewport }) => {
+  const app = await openHome();
+  await app.recordSession('elevator_ride', 15_000);
+  await app.pressButton(app.texts.editor.addNote);
+  // A browser shows no keyboard. This is the area that one leaves on the smallest phone.
+  await page.setViewportSize({ width: 320, height: 352 });
+  await captureViewport('session-detail-note-keyboard');
+});
