@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
@@ -6,9 +6,12 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel error';
 
 function findChromiumPath(): string {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
+  const chromiumPath =
+    process.env.CHROMIUM_PATH || spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout;
+  if (!chromiumPath) {
+    throw new Error('"chromium" is not on PATH. Set CHROMIUM_PATH to the browser executable');
+  }
+  return chromiumPath.trim();
 }
 
 /**

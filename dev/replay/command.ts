@@ -1,7 +1,6 @@
-import initSqlJs from 'sql.js';
 import { getLocale } from '../../src/i18n/locale';
 import { openSqlSessionStore } from '../../src/storage/SqlSessionStore';
-import { SqlJsDatabase } from '../simulation/SqlJsDatabase';
+import { openEmptyDatabase } from '../simulation/emptyDatabase';
 import { parseOptions } from './options';
 import { printRecord, type WriteText } from './printRecord';
 import { readRecording } from './recording';
@@ -22,8 +21,7 @@ export async function runReplayCommand(args: string[], context: CommandContext):
     reportWarning(`Ignoring "${fileName}": no stream has this name`);
   }
 
-  const { Database } = await initSqlJs();
-  const store = await openSqlSessionStore(new SqlJsDatabase(new Database()));
+  const store = await openSqlSessionStore(await openEmptyDatabase());
   const record = await replayRecording(recording, options.situationId, store);
   if (options.outputDirectory !== null) {
     const locale = getLocale(options.language);

@@ -7,7 +7,7 @@ import { type Language, LANGUAGES } from '../../src/types/settings';
 const USAGE =
   'Usage: npm run --silent replay -- <directory> --situation <id> [--samples] [--xlsx <output directory>] [--language <code>]';
 
-export interface ReplayOptions {
+interface ReplayOptions {
   recordingDirectory: string;
   situationId: SituationId;
   includesSamples: boolean;

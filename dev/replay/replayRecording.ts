@@ -3,21 +3,16 @@ import { getSituation } from '../../src/grading/situations';
 import { DELIVERY_DELAY_MS, Recorder } from '../../src/recording/Recorder';
 import { readStreamInfos } from '../../src/sensors/availability';
 import type { SessionStore } from '../../src/storage/SessionStore';
-import type { DeviceInfo, Lifecycle } from '../../src/types/services';
+import type { DeviceInfo } from '../../src/types/services';
 import type { SessionRecord, SituationId } from '../../src/types/sessions';
+import { FOREGROUND_LIFECYCLE } from '../simulation/foregroundLifecycle';
+import { ManualSensorSource } from '../simulation/ManualSensorSource';
 import { VirtualClock } from '../simulation/VirtualClock';
-import { ManualSensorSource } from './ManualSensorSource';
 import type { Recording } from './recording';
 import { listReplaySteps } from './steps';
 
 /** Constant, like the virtual clock's start date, so that the same input gives the same output. */
 const SESSION_ID = '00000000-0000-4000-8000-000000000000';
-
-const FOREGROUND_LIFECYCLE: Lifecycle = {
-  isInForeground: () => true,
-  subscribeToForeground: () => () => {},
-  setKeepAwake: () => {},
-};
 
 function buildDeviceInfo({ deviceModel, platform }: Recording): DeviceInfo {
   const appVersion = packageJson.version;

@@ -1,7 +1,7 @@
 import type { StreamId } from '../../src/types/streams';
 import type { RecordedEvent, Recording } from './recording';
 
-export type ReplayStep =
+type ReplayStep =
   | { type: 'pause' | 'resume'; timeMs: number }
   | { type: 'event'; timeMs: number; streamId: StreamId; event: RecordedEvent };
 

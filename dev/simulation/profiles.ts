@@ -6,7 +6,7 @@ export type ProfileId = 'complete_android' | 'budget_android' | 'iphone';
 
 type ByStream<Value> = Partial<Record<StreamId, Value>>;
 
-export interface PhoneProfile {
+interface PhoneProfile {
   device: Pick<DeviceInfo, 'model' | 'platform' | 'osVersion'>;
   absentStreams: ByStream<'missing' | 'not_exposed'>;
   permissionIds: ByStream<PermissionId>;

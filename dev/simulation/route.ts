@@ -10,7 +10,7 @@ const LOOP_SPEED_MPS = 1.28;
 const EARTH_RADIUS_M = 6_371_000;
 const VELOCITY_STEP_S = 0.1;
 
-export interface Offset {
+interface Offset {
   eastM: number;
   northM: number;
 }

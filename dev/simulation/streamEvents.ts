@@ -26,7 +26,7 @@ const UNUSED_SATELLITE_COUNT = 7;
 const PROXIMITY_PERIOD_MS = 8000;
 const PROXIMITY_FAR_MS = 6000;
 
-export interface EventContext {
+interface EventContext {
   timestampMs: number;
   settings: SimulationSettings;
   timeline: MotionTimeline;

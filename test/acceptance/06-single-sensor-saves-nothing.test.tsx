@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { openEmptyDatabase } from '../../dev/simulation/emptyDatabase';
 import { openSqlSessionStore } from '../../src/storage/SqlSessionStore';
 import { pressButton } from '../support/interactions';
 import { buildRecord } from '../support/records';
-import { openTestDatabase } from '../support/sqlStore';
 import { launchApp, returnHome, SESSION_ROW } from '../support/testApp';
 
 it('leaves the sessions unchanged after three sensors in Live view', async () => {
-  const database = await openTestDatabase();
+  const database = await openEmptyDatabase();
   const store = await openSqlSessionStore(database);
   const device = await launchApp({ store, records: [buildRecord()] });
   const countRowChanges = () => database.execute('SELECT total_changes()');

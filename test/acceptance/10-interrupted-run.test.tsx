@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { openEmptyDatabase } from '../../dev/simulation/emptyDatabase';
 import { openSqlSessionStore } from '../../src/storage/SqlSessionStore';
 import { getButton, getImage, pressButton } from '../support/interactions';
-import { openTestDatabase } from '../support/sqlStore';
 import { launchApp, startRun } from '../support/testApp';
 
 /** Runs for 12.5 s, force-quits, relaunches and opens the session list. */
 async function relaunchAfterForceQuit() {
-  const database = await openTestDatabase();
+  const database = await openEmptyDatabase();
   const device = await launchApp({ store: await openSqlSessionStore(database) });
   await startRun(device, 'Work at height');
   await device.advanceTime(12_500);

@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 import type { MapContent, TileMapProps, TileMapService } from '../../src/types/map';
 
 /** With `tiles_failed` there is a connection but no tile arrives, as with a refused API key. */
-export type TileCondition = 'online' | 'tiles_failed' | 'offline';
+type TileCondition = 'online' | 'tiles_failed' | 'offline';
 
 export class FakeTileMap implements TileMapService {
   /** What the mounted map draws. Null while no map is mounted. */

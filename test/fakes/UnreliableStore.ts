@@ -1,6 +1,6 @@
 import type { SessionStore } from '../../src/storage/SessionStore';
 
-export type WriteOutcome = 'succeeds' | 'fails' | 'fails_after_commit';
+type WriteOutcome = 'succeeds' | 'fails' | 'fails_after_commit';
 
 /** Passes batches to another store, or fails as `writeOutcome` says. */
 export class UnreliableStore implements Pick<SessionStore, 'saveBatch'> {

@@ -9,7 +9,7 @@ it.each(SITUATION_IDS)('gives a healthy phone a score of 100 in %s', async situa
   const run = await createTestRun(situationId);
 
   run.recorder.startWarmUp();
-  await run.clock.advanceTime(12_000);
+  await run.clock.advanceTime(60_000);
 
   expect((await run.finishRun()).session.score).toBe(100);
 });

@@ -1,3 +1,4 @@
+import { FOREGROUND_LIFECYCLE } from '../../dev/simulation/foregroundLifecycle';
 import { VirtualClock } from '../../dev/simulation/VirtualClock';
 import { createPhoneClock } from '../../src/native/clock';
 
@@ -22,11 +23,7 @@ class DateScheduledClock extends VirtualClock {
 function startTestTimer(delayMs: number) {
   const baseClock = new DateScheduledClock();
   const subscribeToForeground = jest.fn();
-  const clock = createPhoneClock(baseClock, {
-    subscribeToForeground,
-    isInForeground: () => true,
-    setKeepAwake() {},
-  });
+  const clock = createPhoneClock(baseClock, { ...FOREGROUND_LIFECYCLE, subscribeToForeground });
   const [setForeground] = subscribeToForeground.mock.calls[0];
   const fireTimesMs: number[] = [];
   const cancelTimer = clock.startTimer(() => fireTimesMs.push(clock.getMonotonicMs()), delayMs);

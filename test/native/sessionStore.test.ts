@@ -1,5 +1,5 @@
+import { openEmptyDatabase } from '../../dev/simulation/emptyDatabase';
 import { buildRecord } from '../support/records';
-import { openTestDatabase } from '../support/sqlStore';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
@@ -8,7 +8,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 /** Runs nitro-sqlite's real JavaScript over a stand-in for its C++ object. */
 async function loadAdapter() {
-  const database = await openTestDatabase();
+  const database = await openEmptyDatabase();
   const hybridObject = {
     open: jest.fn(),
     close() {},

@@ -147,7 +147,7 @@ describe('a running session', () => {
 });
 
 it('grades a sensor without permission F and stores its status', async () => {
-  const run = await startTestRun('running', { settings: { grantedPermissionIds: [] } });
+  const run = await startTestRun('running', { simulation: { grantedPermissionIds: [] } });
   await run.clock.advanceTime(2000);
 
   const { results } = await run.finishRun();
@@ -167,8 +167,8 @@ describe('the 2-hour cap', () => {
     ['late', 5000],
   ])('stops at exactly 2 hours of active time when its timer fires %s', async (_name, stallMs) => {
     const requirements = [buildRequirement({ sensorId: 'pressure', minRateHz: 0.01 })];
-    const settings = { deliveryOverrides: { barometer: { maxRateHz: 0.5 } } };
-    const run = await startTestRun('elevator_ride', { requirements, settings });
+    const simulation = { deliveryOverrides: { barometer: { maxRateHz: 0.5 } } };
+    const run = await startTestRun('elevator_ride', { requirements, simulation });
     await run.clock.advanceTime(1234);
     await run.recorder.pauseRun();
     await run.clock.advanceTime(60_000);

@@ -1,7 +1,7 @@
 import { createTestRun } from '../support/testRun';
 
-async function startWarmUp(settings = {}) {
-  const run = await createTestRun('coastal_walking', { settings });
+async function startWarmUp(simulation = {}) {
+  const run = await createTestRun('coastal_walking', { simulation });
   run.recorder.startWarmUp();
   await run.clock.advanceTime(4000);
   return run;
@@ -54,8 +54,8 @@ it('releases the sensors and stores nothing on Cancel', async () => {
 it.each([
   ['an unavailable stream', { grantedPermissionIds: [] }],
   ['a stream that fails', { failingStreamIds: ['location'] }],
-])('does not wait for %s', async (_name, settings) => {
-  expect((await startWarmUp(settings)).getState().phase).toBe('running');
+])('does not wait for %s', async (_name, simulation) => {
+  expect((await startWarmUp(simulation)).getState().phase).toBe('running');
 });
 
 it('waits for an uncalibrated compass', async () => {
@@ -78,8 +78,8 @@ it('does not wait for a failed stream after a return to the foreground', async (
 });
 
 it('starts only in the foreground, even with no stream to wait for', async () => {
-  const settings = { failingStreamIds: ['accelerometer', 'gyroscope', 'barometer'] };
-  const run = await createTestRun('work_at_height', { settings });
+  const simulation = { failingStreamIds: ['accelerometer', 'gyroscope', 'barometer'] };
+  const run = await createTestRun('work_at_height', { simulation });
   run.lifecycle.setForeground(false);
   run.recorder.startWarmUp();
   await run.clock.advanceTime(3000);

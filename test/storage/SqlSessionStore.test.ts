@@ -1,13 +1,19 @@
+import { openEmptyDatabase } from '../../dev/simulation/emptyDatabase';
 import { NewerSchemaError } from '../../src/storage/migrations';
 import { openSqlSessionStore } from '../../src/storage/SqlSessionStore';
-import { buildReadings, buildRecord, listTimesMs, SESSION_ID } from '../support/records';
-import { openTestDatabase } from '../support/sqlStore';
+import {
+  buildReadings,
+  buildRecord,
+  listTimesMs,
+  SESSION_ID,
+  WHOLE_SESSION,
+} from '../support/records';
 
 let database;
 let store;
 
 beforeEach(async () => {
-  database = await openTestDatabase();
+  database = await openEmptyDatabase();
   store = await openSqlSessionStore(database);
 });
 
@@ -64,6 +70,14 @@ describe('writing', () => {
     await expect(store.saveBatch(buildRecord(), buildReadings([0.5]))).rejects.toThrow('firstMs');
 
     expect(await store.listSessions()).toEqual([]);
+  });
+
+  it('saves a backlog that has more parameters than one SQL statement allows', async () => {
+    const oneReadingPerChunk = buildReadings(listTimesMs(0, 7_100_000, 2000));
+
+    await store.saveBatch(buildRecord(), oneReadingPerChunk);
+
+    expect(await store.readSamples(SESSION_ID, 'accel', WHOLE_SESSION)).toHaveLength(3550);
   });
 
   it('writes only the open segment after many pauses', async () => {

@@ -33,7 +33,7 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
   };
 }
 
-export function buildSegment(overrides: Partial<Segment> = {}): Segment {
+function buildSegment(overrides: Partial<Segment> = {}): Segment {
   const { startedAt, endedAt, activeMs } = buildSession();
   return {
     sessionId: SESSION_ID,

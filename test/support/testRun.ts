@@ -14,7 +14,7 @@ import { UnreliableStore } from '../fakes/UnreliableStore';
 import { SESSION_ID, WHOLE_SESSION } from './records';
 
 interface TestRunOptions {
-  settings?: Partial<SimulationSettings>;
+  simulation?: Partial<SimulationSettings>;
   store?: SessionStore;
   /** Replaces the situation's requirements. */
   requirements?: Requirement[];
@@ -43,12 +43,12 @@ function logDeliveries(source: SensorSource, deliveredEvents: DeliveredEvent[]):
 export async function createTestRun(situationId: SituationId, options: TestRunOptions = {}) {
   const situation = getSituation(situationId);
   const {
-    settings,
+    simulation,
     store = new InMemorySessionStore(),
     requirements = situation.requirements,
   } = options;
   const clock = new VirtualClock();
-  const phone = new SimulatedPhone(clock, { grantedPermissionIds: PERMISSION_IDS, ...settings });
+  const phone = new SimulatedPhone(clock, { grantedPermissionIds: PERMISSION_IDS, ...simulation });
   const deliveredEvents: DeliveredEvent[] = [];
   const sensorSource = logDeliveries(phone.sensorSource, deliveredEvents);
   const lifecycle = new FakeLifecycle();

@@ -6,7 +6,7 @@ import { SqlJsDatabase } from '../../simulation/SqlJsDatabase';
 
 const DATABASE_KEY = 'sessions.sqlite';
 
-export interface PersistentDatabase {
+interface PersistentDatabase {
   database: SqlDatabase;
   /** Copies the whole database file to IndexedDB. */
   saveDatabase(): Promise<void>;

@@ -12,7 +12,7 @@ export function useSimulation(): SimulationHandle {
   return simulation;
 }
 
-export function usePreviewSettings(): PreviewSettings {
+function usePreviewSettings(): PreviewSettings {
   const simulation = useSimulation();
   return useSyncExternalStore(simulation.subscribeToChanges, simulation.getSettings);
 }
