@@ -1,31 +1,33 @@
 import { useQuery } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { ErrorView } from '../../components/common/StatusView';
 import { NewerSchemaError } from '../../storage/migrations';
 import type { SessionStore } from '../../storage/SessionStore';
 import { SessionStoreContext, useServices } from '../../store/contexts';
-import type { Services } from '../../types/services';
 import { LoadingScreen } from './LoadingScreen';
-
-async function openAndRecoverStore(services: Services): Promise<SessionStore> {
-  const store = await services.openSessionStore();
-  await store.markInterruptedSessions();
-  return store;
-}
 
 /** Shows its children once the session store is open. */
 export function SessionStoreProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const services = useServices();
+  const openedStore = useRef<SessionStore | null>(null);
+
+  async function openAndRecoverStore(): Promise<SessionStore> {
+    // A database cannot be opened twice, so a retry after a failed recovery reuses the store.
+    openedStore.current ??= await services.openSessionStore();
+    await openedStore.current.markInterruptedSessions();
+    return openedStore.current;
+  }
+
   const {
     data: store,
     error,
     refetch,
   } = useQuery({
     queryKey: ['sessionStore'],
-    queryFn: () => openAndRecoverStore(services),
+    queryFn: openAndRecoverStore,
     staleTime: Infinity,
   });
 
