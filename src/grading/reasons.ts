@@ -18,7 +18,7 @@ export type Reason =
 /** The share of the dropout that the wait for the first fix must explain to be named as its cause. */
 const MIN_LATE_FIX_SHARE = 0.5;
 /** A coarse sensor at rest can repeat a value a few times. */
-const MIN_CONSTANT_SAMPLE_COUNT = 10;
+export const MIN_CONSTANT_SAMPLE_COUNT = 10;
 
 function hasLateFirstFix(result: SensorResult, activeMs: number): boolean {
   const delayMs = result.firstSampleDelayMs ?? 0;

@@ -2,13 +2,9 @@ import { isTooShortToJudge } from '../../grading/verdict';
 import type { Locale } from '../../i18n/locale';
 import { joinDetails } from '../../i18n/sessionText';
 import { formatDateTime, formatDuration } from '../../i18n/time';
+import { isInterrupted } from '../../storage/sessionState';
 import type { Session } from '../../types/sessions';
 import type { BadgeProps } from '../common/Badge';
-
-/** No run is active while a stored session is shown, so one that is not completed was interrupted. */
-export function isInterrupted(session: Session): boolean {
-  return session.state !== 'completed';
-}
 
 /** The start time, after the situation's name when a label has replaced it in the title. */
 export function formatSessionSubtitle(session: Session, nowMs: number, locale: Locale): string {

@@ -1,5 +1,5 @@
 import type { Timing } from '../../analysis/timing';
-import { isFlaggedConstant } from '../../grading/reasons';
+import { isFlaggedConstant, MIN_CONSTANT_SAMPLE_COUNT } from '../../grading/reasons';
 import { roundAchievedRateHz, roundDropoutPct, roundMeanAccuracyM } from '../../i18n/figures';
 import type { Locale } from '../../i18n/locale';
 import { describeResult, type ReasonText } from '../../i18n/reasonText';
@@ -68,7 +68,7 @@ function describeSource({ sensorId }: SensorReport, { t }: Locale): string {
 }
 
 function describeConstantFlag(report: SensorReport, { t }: Locale): string | null {
-  if (!isMotionSensor(report.sensorId) || report.samples < 2) {
+  if (!isMotionSensor(report.sensorId) || report.samples < MIN_CONSTANT_SAMPLE_COUNT) {
     return null;
   }
   return t(isFlaggedConstant(report) ? 'workbook.yes' : 'workbook.no');

@@ -3,6 +3,7 @@ import type { Locale } from '../../i18n/locale';
 import { describeLimits } from '../../i18n/reasonText';
 import { formatSystem, joinDetails } from '../../i18n/sessionText';
 import { formatDuration } from '../../i18n/time';
+import { isInterrupted } from '../../storage/sessionState';
 import type { Segment, SessionRecord, Verdict } from '../../types/sessions';
 import { formatTimeWithOffset } from '../localTime';
 import type { CellStyle } from '../xlsx/styles';
@@ -20,7 +21,7 @@ function describeCaveats({ session }: SessionRecord, { t }: Locale): string | nu
     const seconds = MIN_JUDGED_ACTIVE_MS / 1000;
     caveats.push(joinDetails(t('scoreCard.tooShort'), t('scoreCard.tooShortHint', { seconds })));
   }
-  if (session.state === 'interrupted') {
+  if (isInterrupted(session)) {
     caveats.push(t('session.interruptedNote'));
   }
   return caveats.join('\n') || null;
@@ -63,7 +64,11 @@ export const RECORD_GROUPS: readonly FieldGroup<SessionRecord>[] = [
       },
       { id: 'measuredTime', getValue: ({ session }) => formatDuration(session.activeMs) },
       { id: 'pauseCount', getValue: ({ session }) => session.pauseCount },
-      { id: 'state', getValue: ({ session }, { t }) => t(`workbook.states.${session.state}`) },
+      {
+        id: 'state',
+        getValue: ({ session }, { t }) =>
+          t(isInterrupted(session) ? 'session.interrupted' : 'workbook.completed'),
+      },
     ],
   },
 ];

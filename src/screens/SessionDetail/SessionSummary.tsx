@@ -3,15 +3,12 @@ import { Banner } from '../../components/common/Banner';
 import { Column, WrappingRow } from '../../components/common/layout';
 import { Text } from '../../components/common/Text';
 import { ScoreCard } from '../../components/results/ScoreCard';
-import {
-  formatPauseCount,
-  formatSessionSubtitle,
-  isInterrupted,
-} from '../../components/sessions/sessionFacts';
+import { formatPauseCount, formatSessionSubtitle } from '../../components/sessions/sessionFacts';
 import { useLocale } from '../../hooks/useLocale';
 import { formatSystem, getSessionTitle, joinDetails } from '../../i18n/sessionText';
 import { formatDuration } from '../../i18n/time';
 import { MAX_ACTIVE_MS } from '../../recording/SegmentTimeline';
+import { isInterrupted } from '../../storage/sessionState';
 import { useServices } from '../../store/contexts';
 import type { SessionRecord } from '../../types/sessions';
 
