@@ -23,7 +23,12 @@ const PLAIN_DIRECTORIES = [
 ];
 const REACT_DIRECTORIES = ['components', 'hooks', 'routes', 'screens', 'store', 'theme'];
 const SOURCE_EXTENSIONS = ['.js', '.ts', '.tsx'];
+const BROWSER_CODE_MESSAGE = 'The app contains no browser code.';
 
+const browserLibraryPattern = {
+  group: ['react-dom', 'react-native-web'],
+  message: BROWSER_CODE_MESSAGE,
+};
 const deviceLibraryPattern = {
   group: DEVICE_LIBRARIES,
   message: 'Only src/native imports a device library. Use Services.',
@@ -48,6 +53,22 @@ module.exports = {
     curly: 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: [
+          { target: ['./index.js', './App.tsx', './src'], from: ['./dev', './test'] },
+          {
+            target: ['./App.tsx', './dev', './src/*', './src/!(native)/**/*'],
+            from: './src/native',
+          },
+          {
+            target: PLAIN_DIRECTORIES.map(name => `./src/${name}`),
+            from: REACT_DIRECTORIES.map(name => `./src/${name}`),
+          },
+        ],
+      },
+    ],
     'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
   },
   overrides: [
@@ -56,40 +77,49 @@ module.exports = {
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     },
     {
-      files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+      files: ['index.js', 'App.tsx', 'src/**'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
-        'import/no-restricted-paths': [
-          'error',
-          {
-            zones: [
-              { target: ['./App.tsx', './src'], from: ['./dev', './test'] },
-              { target: ['./App.tsx', './src/!(native)/**/*'], from: './src/native' },
-              {
-                target: PLAIN_DIRECTORIES.map(name => `./src/${name}`),
-                from: REACT_DIRECTORIES.map(name => `./src/${name}`),
-              },
-            ],
-          },
-        ],
         'no-restricted-globals': ['error', 'document', 'localStorage', 'navigator', 'window'],
-        'no-restricted-imports': ['error', { patterns: [deviceLibraryPattern] }],
+        'no-restricted-imports': [
+          'error',
+          { patterns: [browserLibraryPattern, deviceLibraryPattern] },
+        ],
         'no-restricted-syntax': [
           'error',
-          { selector: "Literal[value='web']", message: 'The app contains no browser code.' },
+          {
+            selector: "Literal[value='web'], Property[key.name='web']",
+            message: BROWSER_CODE_MESSAGE,
+          },
         ],
         'react/jsx-no-literals': 'error',
       },
     },
     {
-      files: ['src/native/**/*.{ts,tsx}'],
-      rules: { 'no-restricted-imports': 'off' },
+      files: ['*.web.*'],
+      rules: {
+        'no-restricted-syntax': ['error', { selector: 'Program', message: BROWSER_CODE_MESSAGE }],
+      },
     },
     {
-      files: PLAIN_DIRECTORIES.map(name => `src/${name}/**/*.ts`),
+      files: ['dev/**'],
+      rules: { 'no-restricted-imports': ['error', { patterns: [deviceLibraryPattern] }] },
+    },
+    {
+      files: ['src/native/**'],
+      rules: { 'no-restricted-imports': ['error', { patterns: [browserLibraryPattern] }] },
+    },
+    {
+      files: PLAIN_DIRECTORIES.map(name => `src/${name}/**`),
       rules: {
-        'no-restricted-imports': ['error', { patterns: [deviceLibraryPattern, reactPattern] }],
+        'no-restricted-imports': [
+          'error',
+          {
+            paths: [{ name: 'zustand', message: 'It imports React. Use zustand/vanilla.' }],
+            patterns: [deviceLibraryPattern, reactPattern],
+          },
+        ],
       },
     },
   ],
