@@ -1,3 +1,4 @@
+import { BAR_THRESHOLDS_DBM } from '../sensors/derivedValues';
 import type { SensorId } from '../types/sensors';
 import type { PermissionId } from '../types/services';
 import type { Requirement } from '../types/sessions';
@@ -15,6 +16,14 @@ export function formatPermissionNames(
   return permissionIds
     .map(permissionId => t(`permissions.${permissionId}`))
     .join(t('common.listSeparator'));
+}
+
+/** The signal strength that gives `barLevel`. */
+export function formatBarRange(barLevel: number, { t, formatNumber }: Locale): string {
+  const thresholdDbm = BAR_THRESHOLDS_DBM[barLevel - 1];
+  return thresholdDbm === undefined
+    ? t('displays.barRangeBelow', { value: formatNumber(Math.min(...BAR_THRESHOLDS_DBM)) })
+    : t('displays.barRangeFrom', { value: formatNumber(thresholdDbm) });
 }
 
 export function formatRequirement(

@@ -86,6 +86,7 @@ export class Measurement {
       note: '',
       startedAt: this.startDate.toISOString(),
       endedAt: this.endDate?.toISOString() ?? null,
+      // A unary minus would give -0 in UTC.
       utcOffsetMinutes: 0 - this.startDate.getTimezoneOffset(),
       activeMs: sumActiveMs(segments),
       pauseCount: segments.length - 1,

@@ -28,7 +28,7 @@ export function computeRollDeg({ x, z }: Vector): number {
   return convertToDegrees(Math.atan2(-x, z));
 }
 
-/** The direction of the top edge, clockwise from magnetic north, from 0° to under 360°. */
+/** The magnetic azimuth of the y axis, in [0°, 360°). */
 export function computeHeadingDeg(magneticField: Vector, gravity: Vector): number {
   const east = computeCrossProduct(magneticField, gravity);
   const north = computeCrossProduct(gravity, east);

@@ -10,7 +10,7 @@ import {
 import type { GravityFilter } from './GravityFilter';
 import { isFiniteVector } from './vectors';
 
-export interface SensorValues {
+interface SensorValues {
   sensorId: SensorId;
   /** Null stands for a value that the event lacks. */
   values: (number | null)[];

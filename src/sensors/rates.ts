@@ -8,7 +8,7 @@ const MAX_RATE_HZ = 50;
 export const RATE_OPTIONS_HZ: readonly number[] = [MIN_RATE_HZ, 5, 10, 25, MAX_RATE_HZ];
 
 /** Grade A has no tolerance, and a healthy sensor delivers slightly less than it is asked for. */
-export const RATE_HEADROOM_FACTOR = 2;
+const RATE_HEADROOM_FACTOR = 2;
 const GRAVITY_FILTER_GYROSCOPE_HZ = 50;
 const IOS_BAROMETER_HZ = 1;
 

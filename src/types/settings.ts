@@ -3,8 +3,8 @@ export const SPEED_UNITS = ['ms', 'kmh'] as const;
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
-export type SpeedUnit = (typeof SPEED_UNITS)[number];
-export type ThemeMode = (typeof THEME_MODES)[number];
+type SpeedUnit = (typeof SPEED_UNITS)[number];
+type ThemeMode = (typeof THEME_MODES)[number];
 
 export interface Settings {
   language: Language;

@@ -3,7 +3,7 @@ interface TimedEvent {
   timestampMs: number;
 }
 
-/** Android's axes on both platforms: x to the right, y to the top edge, z out of the screen. */
+/** In Android's sensor frame, also on iOS: +x is right, +y is up the screen, +z faces the user. */
 export interface Vector {
   x: number;
   y: number;

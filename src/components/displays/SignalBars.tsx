@@ -1,6 +1,7 @@
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { useLocale } from '../../hooks/useLocale';
+import { formatBarRange } from '../../i18n/sensorText';
 import { joinDetails } from '../../i18n/sessionText';
 import { BAR_THRESHOLDS_DBM, computeBarLevel } from '../../sensors/derivedValues';
 import { Readout } from './Readout';
@@ -19,22 +20,16 @@ export function SignalBars({
   sensorId: 'dbm' | 'bars';
   value: number | undefined;
 }) {
-  const { t, formatNumber } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { colors } = useTheme();
   const { unit, formatValue } = useValueFormat(sensorId);
   const barLevel = sensorId === 'dbm' ? computeBarLevel(value ?? -Infinity) : (value ?? 0);
 
-  /** A sample of the bar level holds no dBm, so its caption gives the threshold of that level. */
-  function describeThreshold(): string {
-    const thresholdDbm = BAR_THRESHOLDS_DBM[barLevel - 1];
-    return thresholdDbm === undefined
-      ? t('displays.barRangeBelow', { value: formatNumber(Math.min(...BAR_THRESHOLDS_DBM)) })
-      : t('displays.barRangeFrom', { value: formatNumber(thresholdDbm) });
-  }
-
+  // A sample of the bar level holds no dBm, so its caption gives the threshold of that level.
   const caption = joinDetails(
     t('displays.barCount', { value: barLevel, total: BAR_COUNT }),
-    sensorId === 'bars' ? describeThreshold() : '',
+    sensorId === 'bars' ? formatBarRange(barLevel, locale) : '',
   );
 
   return (

@@ -5,7 +5,7 @@ import { useSetting } from '../../store/contexts';
 import type { SensorId } from '../../types/sensors';
 import { DISPLAY_RULES } from './displayRules';
 
-const KMH_PER_MS = 3.6;
+const KMH_PER_METRE_PER_SECOND = 3.6;
 
 export interface ValueFormat {
   unit: string;
@@ -18,7 +18,7 @@ export interface ValueFormat {
 export function useValueFormat(sensorId: SensorId): ValueFormat {
   const { t, formatFixed } = useLocale();
   const isKmh = useSetting('speedUnit') === 'kmh' && sensorId === 'speed';
-  const unitFactor = isKmh ? KMH_PER_MS : 1;
+  const unitFactor = isKmh ? KMH_PER_METRE_PER_SECOND : 1;
 
   function formatValue(value: number | undefined): string {
     if (value === undefined) {

@@ -52,7 +52,7 @@ function computeAxisRange(extent: ValueRange, span: number, { bounds }: DisplayR
   return { min: boundedMin, max: Math.min(boundedMin + span, bounds.max) };
 }
 
-/** All channels share one span. With a scale each, noise on a still axis would look like a swing. */
+/** All channels share one span, so that their amplitudes can be compared by height. */
 export function buildTraces(
   sensorId: SensorId,
   { readings, endMs }: ReadingWindow,

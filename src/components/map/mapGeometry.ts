@@ -7,7 +7,7 @@ const METRES_PER_LATITUDE_DEGREE = 111_195;
 const MIN_EXTENT_M = 80;
 const MARGIN_FACTOR = 1.5;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

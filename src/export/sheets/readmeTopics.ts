@@ -6,7 +6,7 @@ import {
   MIN_MARGINAL_SCORE,
 } from '../../grading/verdict';
 import type { Locale } from '../../i18n/locale';
-import { formatSensorNames } from '../../i18n/sensorText';
+import { formatBarRange, formatSensorNames } from '../../i18n/sensorText';
 import { isPolledSensor, SENSOR_IDS, SENSORS } from '../../sensors/catalog';
 import {
   BAR_THRESHOLDS_DBM,
@@ -22,7 +22,7 @@ import type { CellStyle } from '../xlsx/styles';
 import { GRADE_STYLES } from './sensorTables';
 import { VERDICT_STYLES } from './sessionFields';
 
-export type Definition = [term: string, explanation: string, termStyle?: CellStyle];
+type Definition = [term: string, explanation: string, termStyle?: CellStyle];
 
 export interface Topic {
   heading: string;
@@ -95,15 +95,13 @@ function describeFormulas({ t }: Locale): Definition[] {
   );
 }
 
-function describeBarLevels({ t, formatNumber }: Locale): Definition[] {
-  const ranges = [
-    t('displays.barRangeBelow', { value: formatNumber(Math.min(...BAR_THRESHOLDS_DBM)) }),
-    ...BAR_THRESHOLDS_DBM.map(dbm => t('displays.barRangeFrom', { value: formatNumber(dbm) })),
-  ];
+function describeBarLevels(locale: Locale): Definition[] {
   const total = BAR_THRESHOLDS_DBM.length;
-  return ranges
-    .map<Definition>((range, value) => [t('displays.barCount', { value, total }), range])
-    .reverse();
+  const barLevels = Array.from({ length: total + 1 }, (_value, index) => total - index);
+  return barLevels.map(barLevel => [
+    locale.t('displays.barCount', { value: barLevel, total }),
+    formatBarRange(barLevel, locale),
+  ]);
 }
 
 /** The part of Readme that is the same for every session. */

@@ -20,7 +20,8 @@ interface WarmUpViewProps {
 
 export function WarmUpView({ recorder, sensorIds, streamInfos }: WarmUpViewProps) {
   const { t } = useTranslation();
-  const { waitingStreamIds, faults } = useStore(recorder.state);
+  const waitingStreamIds = useStore(recorder.state, state => state.waitingStreamIds);
+  const faults = useStore(recorder.state, state => state.faults);
   const isWaitingForGps =
     waitingStreamIds.includes('location') || waitingStreamIds.includes('satellites');
 

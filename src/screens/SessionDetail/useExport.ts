@@ -29,7 +29,7 @@ export function useExport(record: SessionRecord) {
         locale,
         services,
         signal: activeExport.current.signal,
-        onProgress: fraction => setProgressPct(Math.floor(100 * fraction)),
+        onProgress: fraction => setProgressPct(Math.round(100 * fraction)),
       });
     } catch {
       setHasFailed(true);

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Card } from '../../components/common/Card';
 import { PillGroup } from '../../components/common/PillGroup';
 import { Text } from '../../components/common/Text';
 import { LanguagePicker } from '../../components/settings/LanguagePicker';
-import { useSettingsStore } from '../../store/contexts';
+import { useSetting, useSettingsStore } from '../../store/contexts';
 import { SPEED_UNITS, THEME_MODES } from '../../types/settings';
 
 export function PreferencesCard() {
   const { t } = useTranslation();
   const settingsStore = useSettingsStore();
-  const settings = useStore(settingsStore);
+  const selectedSpeedUnit = useSetting('speedUnit');
+  const selectedThemeMode = useSetting('themeMode');
   return (
     <Card>
       <Text variant="heading" role="heading">
@@ -23,7 +23,7 @@ export function PreferencesCard() {
       <PillGroup
         label={t('settings.speedUnit')}
         values={SPEED_UNITS}
-        selectedValue={settings.speedUnit}
+        selectedValue={selectedSpeedUnit}
         getLabel={speedUnit => t(`settings.speedUnits.${speedUnit}`)}
         onSelect={speedUnit => settingsStore.setState({ speedUnit })}
       />
@@ -33,7 +33,7 @@ export function PreferencesCard() {
       <PillGroup
         label={t('settings.theme')}
         values={THEME_MODES}
-        selectedValue={settings.themeMode}
+        selectedValue={selectedThemeMode}
         getLabel={themeMode => t(`settings.themeModes.${themeMode}`)}
         onSelect={themeMode => settingsStore.setState({ themeMode })}
       />

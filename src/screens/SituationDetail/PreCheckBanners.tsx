@@ -96,10 +96,10 @@ function ServiceBanners({ requirements, streamInfos, onCheckAgain }: RepeatableP
 function BestOutcomeBanner({ requirements, streamInfos }: PreCheckProps) {
   const locale = useLocale();
   const { t } = locale;
-  const unavailable = requirements.filter(
+  const unavailableRequirements = requirements.filter(
     ({ sensorId }) => getSensorInfo(sensorId, streamInfos).status !== 'available',
   );
-  if (unavailable.length === 0) {
+  if (unavailableRequirements.length === 0) {
     return null;
   }
   const { score, verdict } = computeBestOutcome(requirements, streamInfos);
@@ -107,7 +107,7 @@ function BestOutcomeBanner({ requirements, streamInfos }: PreCheckProps) {
     score,
     verdict: t(`verdicts.${verdict}`),
   });
-  const mandatoryIds = unavailable
+  const mandatoryIds = unavailableRequirements
     .filter(({ mandatory }) => mandatory)
     .map(({ sensorId }) => sensorId);
   if (mandatoryIds.length === 0) {
