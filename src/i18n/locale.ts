@@ -44,7 +44,7 @@ export function getLocale(language: Language): Locale {
   return locale;
 }
 
-export function isLanguage(code: string): code is Language {
+function isLanguage(code: string): code is Language {
   return LANGUAGES.some(language => language === code);
 }
 
