@@ -86,6 +86,18 @@ it('writes every sample once, across pages and segments', async () => {
   expect(listFirstColumn(sensorSheets[0])).toEqual(['t (ms)', ...firstTimesMs, ...secondTimesMs]);
 });
 
+it('writes every row of a 2-hour session', async () => {
+  const timesMs = listTimesMs(999, 7_200_000, 1000);
+
+  const { sensorSheets } = await exportSheets({
+    session: { activeMs: 7_200_000 },
+    results: [{ samples: 7200, achievedHz: 1 }],
+    readings: buildReadings(timesMs),
+  });
+
+  expect(listFirstColumn(sensorSheets[0])).toEqual(['t (ms)', ...timesMs]);
+});
+
 it('freezes the header row', async () => {
   const { sensorSheets } = await exportSheets();
 

@@ -37,12 +37,19 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect([...phone.runningStreamIds]).toEqual(['location']);
   });
 
-  it('reads every status without a dialog and without starting a sensor', async () => {
+  it('reads every status without a dialog', async () => {
     const phone = new FakePhone(platform);
 
     await readStreamInfos(phone.sensorSource);
 
     expect(phone.permissionLibrary.requestMultiple).not.toHaveBeenCalled();
+  });
+
+  it('reads every status without starting a sensor', async () => {
+    const phone = new FakePhone(platform);
+
+    await readStreamInfos(phone.sensorSource);
+
     expect([...phone.runningStreamIds]).toEqual([]);
   });
 

@@ -7,10 +7,15 @@ async function startWarmUp(simulation = {}) {
   return run;
 }
 
-it('waits for the streams that have delivered nothing, and stores no session', async () => {
+it('waits for the streams that have delivered nothing', async () => {
   const run = await startWarmUp({ hasNoGpsFix: true });
 
   expect(run.getState()).toMatchObject({ phase: 'warming_up', waitingStreamIds: ['location'] });
+});
+
+it('stores no session while it waits', async () => {
+  const run = await startWarmUp({ hasNoGpsFix: true });
+
   expect(await run.readRecord()).toBeNull();
 });
 
@@ -43,11 +48,20 @@ it('opens segment 0 on Start now', async () => {
   });
 });
 
-it('releases the sensors and stores nothing on Cancel', async () => {
+it('ends without a session on Cancel', async () => {
   const run = await startWarmUp({ hasNoGpsFix: true });
 
-  expect(await run.finishRun()).toBeNull();
+  await run.finishRun();
+
   expect(run.getState().phase).toBe('cancelled');
+  expect(await run.readRecord()).toBeNull();
+});
+
+it('releases the sensors on Cancel', async () => {
+  const run = await startWarmUp({ hasNoGpsFix: true });
+
+  await run.finishRun();
+
   expect(run.phone.listActiveStreamIds()).toEqual([]);
 });
 

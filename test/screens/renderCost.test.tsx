@@ -30,13 +30,19 @@ describe.each([
     return commitCount;
   }
 
-  it('commits as often at 50 Hz as at 1 Hz, and at most 30 times a second', async () => {
+  it('commits as often at 50 Hz as at 1 Hz', async () => {
     const slowCommitCount = await countCommitsInOneSecond(1);
+
     const fastCommitCount = await countCommitsInOneSecond(50);
 
     expect(fastCommitCount).toBe(slowCommitCount);
-    expect(fastCommitCount).toBeGreaterThan(0);
-    expect(fastCommitCount).toBeLessThanOrEqual(30);
+  });
+
+  it('commits 1 to 30 times a second', async () => {
+    const commitCount = await countCommitsInOneSecond(50);
+
+    expect(commitCount).toBeGreaterThan(0);
+    expect(commitCount).toBeLessThanOrEqual(30);
   });
 
   it('redraws the waveform without rendering the rest of the screen', async () => {

@@ -104,7 +104,7 @@ describe('Delete all sessions', () => {
     expect(await store.listSessions()).toHaveLength(1);
   });
 
-  it('deletes every session when confirmed, and says so', async () => {
+  it('deletes every session when confirmed', async () => {
     const { store } = await launchSettings([
       buildRecord(),
       buildRecord({ session: { id: 'other' } }),
@@ -113,6 +113,13 @@ describe('Delete all sessions', () => {
     await deleteAllSessions();
 
     expect(await store.listSessions()).toEqual([]);
+  });
+
+  it('says that the sessions are deleted', async () => {
+    await launchSettings([buildRecord()]);
+
+    await deleteAllSessions();
+
     expect(screen.getByRole('alert')).toHaveTextContent('All sessions deleted');
   });
 

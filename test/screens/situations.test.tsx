@@ -51,6 +51,12 @@ describe('Situation list', () => {
   });
 });
 
+it('says how to run the test of a situation', async () => {
+  await launchSituation('Coastal walking');
+
+  expect(screen.getByText(/^Walk outdoors under open sky/)).toBeOnTheScreen();
+});
+
 describe('pre-check', () => {
   it('marks each sensor while it is being checked', async () => {
     await launchSituation('Work at height', { streamCheck: 'hangs' });
@@ -103,10 +109,15 @@ describe('pre-check', () => {
     expect(getRequirementRow('Position')).not.toHaveTextContent(/Service off/);
   });
 
-  it('warns of Not capable for a missing mandatory sensor, and keeps Start enabled', async () => {
+  it('warns of Not capable for a missing mandatory sensor', async () => {
     await launchSituation('Work at height', { profile: 'budget_android' });
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Gyroscope.*will be “Not capable”/);
+  });
+
+  it('keeps Start enabled despite a missing mandatory sensor', async () => {
+    await launchSituation('Work at height', { profile: 'budget_android' });
+
     expect(getButton('Start run')).toBeEnabled();
   });
 
@@ -168,13 +179,21 @@ describe('Start run', () => {
     expect(phone.requestedPermissionIds).toEqual([]);
   });
 
-  it('still starts after a refusal, and offers the system settings', async () => {
+  it('still starts after a refusal', async () => {
     const device = await launchSituation('Cycling', REFUSING_USER);
 
     await pressButton('Start run');
     await device.advanceTime(500);
 
     expect(screen.getByRole('timer')).toHaveTextContent(/Measuring/);
+  });
+
+  it('offers the system settings in the run after a refusal', async () => {
+    const device = await launchSituation('Cycling', REFUSING_USER);
+
+    await pressButton('Start run');
+    await device.advanceTime(500);
+
     expect(getButton('Open system settings')).toBeOnTheScreen();
   });
 

@@ -72,16 +72,21 @@ describe.each([
     expect(await store.readRecord(SESSION_ID)).toEqual(record);
   });
 
-  it('reads back unrounded values, and tells an accuracy of 0 from none', async () => {
-    const readings = [0, null, 3.3].map((accuracy, t) =>
-      buildReading({ sensorId: 'latLon', t, values: [37.123456789012, -1e-300], accuracy }),
-    );
+  it('reads back the samples of one sensor unrounded', async () => {
+    const reading = buildReading({ sensorId: 'latLon', values: [37.123456789012, -1e-300] });
+    await store.saveBatch(buildRecord(), [reading, buildReading()]);
 
-    await store.saveBatch(buildRecord(), [...readings, buildReading()]);
+    const samples = await store.readSamples(SESSION_ID, 'latLon', WHOLE_SESSION);
 
-    expect(await store.readSamples(SESSION_ID, 'latLon', WHOLE_SESSION)).toEqual(
-      readings.map(reading => ({ ...reading, sessionId: SESSION_ID })),
-    );
+    expect(samples).toEqual([{ ...reading, sessionId: SESSION_ID }]);
+  });
+
+  it('tells an accuracy of 0 from none', async () => {
+    const readings = [0, null, 3.3].map((accuracy, t) => buildReading({ t, accuracy }));
+
+    await store.saveBatch(buildRecord(), readings);
+
+    expect(await store.readSamples(SESSION_ID, 'accel', WHOLE_SESSION)).toMatchObject(readings);
   });
 
   it.each([
