@@ -7,6 +7,9 @@ import { IconButton } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
 
+/** The longest word of a title still fits between the buttons of a 320 pt screen. */
+const MAX_TITLE_SCALE = 1.15;
+
 interface ScreenHeaderProps {
   title: string;
   accessory?: ReactNode;
@@ -30,7 +33,12 @@ export function ScreenHeader({ title, accessory, sideWidth = MIN_TOUCH_SIZE }: S
       <LeadingSide $width={sideWidth}>
         <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
       </LeadingSide>
-      <Title variant="heading" role="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <Title
+        variant="heading"
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {title}
       </Title>
       <TrailingSide $minWidth={sideWidth}>{accessory}</TrailingSide>
@@ -49,7 +57,7 @@ const Title = styled(Text)`
 
 /** Gives its spare width to a long title before the title shrinks. */
 const LeadingSide = styled.View<{ $width: number }>`
-  flex-shrink: 1000;
+  flex-shrink: 100000;
   width: ${({ $width }) => $width}px;
   min-width: ${MIN_TOUCH_SIZE}px;
 `;

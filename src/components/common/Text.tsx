@@ -1,5 +1,6 @@
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { joinHangulSyllables, joinNumbersToUnits } from '../../i18n/lineBreaks';
 import { useSetting } from '../../store/contexts';
 import type { ColorName } from '../../theme/tokens';
 import {
@@ -12,17 +13,11 @@ import {
 export const MAX_TEXT_SCALE = 2;
 /** For numbers and axis labels, which share a fixed width with an instrument. */
 export const MAX_NUMBER_SCALE = 1.3;
-const WORD_JOINER = '\u2060';
 
 interface CommonProps extends TextProps {
   color?: ColorName;
   align?: TextStyle['textAlign'];
   children: string;
-}
-
-/** Android breaks Korean between any two syllables, and has no equivalent of `hangul-word`. */
-function joinHangulSyllables(text: string): string {
-  return text.replace(/[가-힣](?=[가-힣])/g, syllable => syllable + WORD_JOINER);
 }
 
 export function Text({
@@ -35,6 +30,7 @@ export function Text({
 }: CommonProps & { variant?: TextVariant }) {
   const { colors } = useTheme();
   const language = useSetting('language');
+  const text = joinNumbersToUnits(children);
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
@@ -42,7 +38,7 @@ export function Text({
       style={[getTextStyle(variant, language), { color: colors[color], textAlign: align }, style]}
       {...props}
     >
-      {Platform.OS === 'android' ? joinHangulSyllables(children) : children}
+      {Platform.OS === 'android' ? joinHangulSyllables(text) : text}
     </NativeText>
   );
 }

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Badge } from '../../components/common/Badge';
 import { TouchableCard } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
-import { SpreadRow, WrappingRow } from '../../components/common/layout';
+import { WrappingRow } from '../../components/common/layout';
 import { ListRow } from '../../components/common/ListRow';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
@@ -77,16 +77,17 @@ export const SessionRow = memo(function SessionRowContent({
           onPress={() => onOpen(session)}
         >
           <ListRow icon={SITUATION_ICONS[session.situationId]}>
-            <SpreadRow $gap={4}>
-              <Text variant="heading" numberOfLines={2}>
-                {title}
-              </Text>
-
+            <WrappingRow $gap={6}>
+              <Titles>
+                <Text variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                <Text variant="caption" color="mutedText">
+                  {subtitle}
+                </Text>
+              </Titles>
               <Badge label={verdict} color={VERDICT_COLORS[session.verdict]} />
-            </SpreadRow>
-            <Text variant="caption" color="mutedText">
-              {subtitle}
-            </Text>
+            </WrappingRow>
           </ListRow>
           <WrappingRow $gap={6}>
             {badges.map(badge => (
@@ -103,6 +104,12 @@ export const SessionRow = memo(function SessionRowContent({
 const CardBacking = styled.View`
   border-radius: ${RADII.card}px;
   background-color: ${({ theme }) => theme.colors.background};
+`;
+
+/** The verdict moves to its own line rather than leave the titles less than this basis. */
+const Titles = styled.View`
+  flex-grow: 1;
+  flex-basis: 116px;
 `;
 
 const DeleteAction = styled(Touchable)`
