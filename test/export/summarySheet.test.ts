@@ -77,6 +77,22 @@ describe('the session', () => {
   });
 });
 
+describe('a session whose last write failed, so that it is stored as running', () => {
+  it('has the state Interrupted', async () => {
+    const { summary } = await exportSheets({ session: { state: 'running', endedAt: null } });
+
+    expect(findRowValues(summary, 'State')).toEqual(['Interrupted']);
+  });
+
+  it('has the caveat of an interrupted run', async () => {
+    const { summary } = await exportSheets({ session: { state: 'running', endedAt: null } });
+
+    expect(findRowValues(summary, 'Verdict caveat')).toEqual([
+      'This run was interrupted. The result covers what was saved until then.',
+    ]);
+  });
+});
+
 describe('a sensor', () => {
   it('has its required figures beside the measured ones', async () => {
     const row = await exportSensorRow('Required and measured', {
@@ -149,6 +165,15 @@ describe('a sensor', () => {
     ['light', true, '–'],
   ])('flags %s with isConstant %s as "%s"', async (sensorId, isConstant, expected) => {
     const row = await exportSensorRow('Reasons and flags', { sensorId, isConstant });
+
+    expect(row['Constant values']).toBe(expected);
+  });
+
+  it.each([
+    [9, '–'],
+    [10, 'Yes'],
+  ])('flags %i identical samples as "%s"', async (samples, expected) => {
+    const row = await exportSensorRow('Reasons and flags', { samples, isConstant: true });
 
     expect(row['Constant values']).toBe(expected);
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { NewerSchemaError } from '../../src/storage/migrations';
 import {
+  failNextCall,
   getButton,
   getHeading,
   pressButton,
@@ -42,6 +43,19 @@ describe('Launch', () => {
     await pressButton('Retry');
 
     expect(getButton('Sessions')).toHaveTextContent(/1 saved/);
+  });
+
+  it('retries a failed markInterruptedSessions without opening the database twice', async () => {
+    const device = createTestDevice();
+    device.openSessionStore
+      .mockResolvedValueOnce(device.store)
+      .mockRejectedValue(new Error('Database sessions.sqlite is already open.'));
+    failNextCall(device.store, 'markInterruptedSessions');
+    await renderApp(device);
+
+    await pressButton('Retry');
+
+    expect(getButton('Situations')).toBeOnTheScreen();
   });
 
   it('asks for an update when a newer version wrote the storage', async () => {
