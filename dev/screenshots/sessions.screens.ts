@@ -65,7 +65,7 @@ test('session export', async ({ openHome, captureViewport }) => {
   await captureViewport('session-detail-confirm-delete');
 });
 
-test('session list: rows', async ({ openHome, captureViewport }) => {
+test('session list: rows', async ({ launchApp, openHome, captureViewport }) => {
   const app = await openHome();
   const { actions, situations } = app.texts;
   await app.recordSession('elevator_ride', 5000);
@@ -76,7 +76,7 @@ test('session list: rows', async ({ openHome, captureViewport }) => {
   await saveText(app, 'Scaffold test with the rugged case');
   await returnToHome(app);
   await captureViewport('home-with-sessions');
-  await app.updateSettings({ profile: 'iphone' });
+  await launchApp({ profile: 'iphone' });
   await app.startRun('mountain_hiking');
   await app.advanceTime(130_000);
   await captureViewport('run-marginal');

@@ -53,3 +53,9 @@ body {
 .tile-map svg * {
   vector-effect: non-scaling-stroke;
 }
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}
