@@ -2,7 +2,7 @@ import { waitForDelay } from '../sensors/clock';
 import type { Clock } from '../types/services';
 
 /** On a phone a 0 ms timer can cost a whole frame, so the task does not yield after every step. */
-const YIELD_INTERVAL_MS = 30;
+const YIELD_INTERVAL_MS = 20;
 
 export interface TaskOptions {
   clock: Clock;

@@ -89,6 +89,7 @@ export async function writeWorkbook(options: WorkbookOptions): Promise<void> {
   const sensorSheets = reports.flatMap(report => buildSensorSheets(report, locale, maxRowCount));
   await task.completeStep();
   const { completeParts, openWorksheets } = buildPackage(textSheets, sensorSheets);
+  await task.completeStep();
 
   const zip = new ZipWriter(writeChunk, () => task.completeStep());
   for (const { path, xml } of completeParts) {
