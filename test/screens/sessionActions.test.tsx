@@ -140,6 +140,17 @@ describe('Export', () => {
     expect(screen.queryByRole('progressbar')).toBeNull();
   });
 
+  it('keeps the screen on until it ends', async () => {
+    const finishWrite = suspendNextCall(device.cacheFiles, 'appendBytes');
+    await pressButton('Export xlsx');
+    const wasKeepingAwake = device.lifecycle.isKeepingAwake;
+
+    await finishWrite();
+
+    expect(wasKeepingAwake).toBe(true);
+    expect(device.lifecycle.isKeepingAwake).toBe(false);
+  });
+
   it.each(['Cancel', 'Back'])('ends on %s without a file or an error', async buttonName => {
     const finishWrite = suspendNextCall(device.cacheFiles, 'appendBytes');
     await pressButton('Export xlsx');

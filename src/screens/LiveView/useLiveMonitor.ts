@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import type { StreamInfos } from '../../sensors/availability';
 import { LiveMonitor } from '../../sensors/LiveMonitor';
 import { useServices } from '../../store/contexts';
@@ -17,18 +18,14 @@ export function useLiveMonitor(
   const isVisible = useIsInForeground() && isFocused;
   const [monitor, setMonitor] = useState(() => new LiveMonitor(services, { sensorId, rateHz }));
 
+  useKeepAwake(isVisible);
   useEffect(() => {
     if (!isVisible) {
       return undefined;
     }
     const startedMonitor = new LiveMonitor(services, { sensorId, rateHz });
-    const stopMeasuring = startedMonitor.startMeasuring(streamInfos);
     setMonitor(startedMonitor);
-    services.lifecycle.setKeepAwake(true);
-    return () => {
-      stopMeasuring();
-      services.lifecycle.setKeepAwake(false);
-    };
+    return startedMonitor.startMeasuring(streamInfos);
   }, [isVisible, rateHz, sensorId, services, streamInfos]);
 
   return monitor;

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { exportSession } from '../../export/exportFiles';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices, useSessionStore } from '../../store/contexts';
 import type { SessionRecord } from '../../types/sessions';
@@ -13,6 +14,8 @@ export function useExport(record: SessionRecord) {
   const [progressPct, setProgressPct] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
+  // A long export outlasts the screen's timeout, and a locked phone suspends it.
+  useKeepAwake(progressPct !== null);
   useEffect(() => () => activeExport.current?.abort(), []);
 
   async function startExport(): Promise<void> {
