@@ -35,7 +35,7 @@ it('reports only completion for a session without samples', async () => {
 
 it.each([
   [1, 0],
-  [10, 4],
+  [10, 6],
   [30, 12],
 ])('with reads of %i ms, yields to the event loop %i times', async (readDurationMs, expected) => {
   expect(await countYields(readDurationMs)).toBe(expected);

@@ -16,7 +16,7 @@ function readFigureValue(label) {
 function listEnabledRates() {
   return screen
     .getAllByRole('radio', { disabled: false })
-    .map(option => within(option).getByText(/Hz/).props.children);
+    .map(option => option.props.accessibilityLabel);
 }
 
 describe('status', () => {
